@@ -1,0 +1,153 @@
+import * as z from 'zod';
+import { BATCH_STATUSES, EVENT_TYPES, MANIFEST_STATUSES, ROLES } from '../vocabulary';
+import * as c from './common';
+import { endpoint } from './endpoint';
+import { pickupNames, pickupRequest } from './requests';
+
+export const photo = z.object({ id: z.string(), eventId: z.string(), takenAt: z.string() }).meta({ id: 'Photo' });
+export type Photo = z.infer<typeof photo>;
+
+export const EVENT_FLAGS = ['clock_ahead', 'clock_behind', 'site_moved', 'on_behalf', 'imported'] as const;
+export type EventFlag = (typeof EVENT_FLAGS)[number];
+
+/** What an event says beyond its type. Each type uses the keys that it needs. */
+export const eventDetails = z
+  .object({
+    /** Collected, received or rejected. */
+    qty: z.string(),
+    unit: c.unit,
+    densityKgPerM3: z.string().nullable(),
+    /** The line's regulated fields, such as `containerCount`. */
+    fields: c.storedFields,
+    /** A share of one weighbridge figure. The figure itself is kept from generators. */
+    allocated: z.boolean(),
+    weighbridge: z.object({
+      ticketNo: z.string(),
+      netKg: z.string(),
+      grossKg: z.string().optional(),
+      tareKg: z.string().optional(),
+    }),
+    treatment: c.treatment,
+    treatmentCode: z.string(),
+    /** The day that a pickup is scheduled for. */
+    date: z.string(),
+    correction: z.object({ field: z.string(), oldValue: z.string(), newValue: z.string() }),
+    /** The receipt that an event sets aside or belongs to. */
+    receiptId: z.string(),
+    signatureId: z.string(),
+  })
+  .partial();
+export type EventDetails = z.infer<typeof eventDetails>;
+
+export const batchEvent = z
+  .object({
+    id: z.string(),
+    batchId: z.string(),
+    type: z.enum(EVENT_TYPES),
+    actorId: z.string(),
+    actorName: z.string(),
+    /** By the device's clock. */
+    at: z.string(),
+    /** By the server's clock. */
+    recordedAt: z.string(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    accuracyM: z.number().nullable(),
+    distanceM: z.number().nullable(),
+    locationReason: z.string().nullable(),
+    note: z.string().nullable(),
+    clientId: z.string().nullable(),
+    flags: z.array(z.enum(EVENT_FLAGS)),
+    details: eventDetails,
+    /** How many photos the driver declared; `photos` holds those that have arrived. */
+    photoCount: z.int(),
+    photos: z.array(photo),
+  })
+  .meta({ id: 'Event' });
+export type BatchEvent = z.infer<typeof batchEvent>;
+
+export const batch = z
+  .object({
+    id: z.string(),
+    requestId: z.string(),
+    manifestId: z.string().nullable(),
+    ...pickupNames,
+    status: z.enum(BATCH_STATUSES),
+    estQty: z.string(),
+    estUnit: c.unit,
+    qtyCollected: z.string().nullable(),
+    /** The unit of `qtyCollected`; until then, of the estimate. */
+    unit: c.unit,
+    qtyReceived: z.string().nullable(),
+    qtyRejected: z.string().nullable(),
+    /** The unit of `qtyReceived` and `qtyRejected`. */
+    unitReceived: c.unit.nullable(),
+    treatment: c.treatment.nullable(),
+    /** Waste was rejected, and nobody has yet recorded where it went. */
+    rejectionOpen: z.boolean(),
+    updatedAt: z.string(),
+  })
+  .meta({ id: 'Batch' });
+export type Batch = z.infer<typeof batch>;
+
+export const batchDetail = batch
+  .extend({
+    request: pickupRequest,
+    /** Null for a generator, who sees nothing of routes. */
+    routeId: z.string().nullable(),
+    facilityName: z.string().nullable(),
+    plate: z.string().nullable(),
+    manifestNumber: z.string().nullable(),
+    manifestStatus: z.enum(MANIFEST_STATUSES).nullable(),
+    densityKgPerM3: z.string().nullable(),
+    treatmentCode: z.string().nullable(),
+    rejectReason: z.string().nullable(),
+    /** Accepted corrections by field. The figures above stay as they were entered. */
+    corrected: c.storedFields,
+    events: z.array(batchEvent),
+  })
+  .meta({ id: 'BatchDetail' });
+export type BatchDetail = z.infer<typeof batchDetail>;
+
+const reading = { method: 'get', access: ROLES, resources: ['batches'] } as const;
+const filters = {
+  status: c.anyOf(BATCH_STATUSES),
+  siteId: c.id,
+  generatorId: c.id,
+  wasteTypeId: c.id,
+  requestId: c.id,
+  manifestId: c.id,
+  rejectionOpen: c.flag,
+};
+
+export const batchEndpoints = {
+  listBatches: endpoint({
+    ...reading,
+    path: '/batches',
+    summary: 'List batches',
+    query: z.object(filters).partial().extend(c.pageQuery.shape),
+    reply: c.pageOf(batch),
+  }),
+  getBatch: endpoint({
+    ...reading,
+    path: '/batches/:id',
+    summary: 'Read a batch with its timeline',
+    reply: batchDetail,
+  }),
+  listEvents: endpoint({
+    ...reading,
+    path: '/events',
+    summary: 'List events',
+    query: c.pageQuery.extend({ batchId: c.id.optional(), type: z.enum(EVENT_TYPES).optional() }),
+    reply: c.pageOf(batchEvent),
+  }),
+  getEvent: endpoint({ ...reading, path: '/events/:id', summary: 'Read an event', reply: batchEvent, resources: [] }),
+  getPhoto: endpoint({
+    ...reading,
+    path: '/photos/:id',
+    summary: 'A photo, or its thumbnail',
+    query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+    produces: 'image/jpeg',
+    resources: [],
+  }),
+};

@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { LIMITS } from '../vocabulary';
+import { batchEvent, photo } from './batches';
+import * as c from './common';
+import { endpoint } from './endpoint';
+import { route, stop } from './routes';
+
+const position = {
+  lat: c.latitude.nullish(),
+  lng: c.longitude.nullish(),
+  accuracyM: z.number().min(0).max(1e8).nullish(),
+};
+
+export const collectInput = c.driverCommand.extend({
+  qty: c.quantity,
+  unit: c.unit,
+  ...position,
+  locationReason: c.text(1000).nullish(),
+  photoCount: z.int('Say how many photos were taken').min(0).max(LIMITS.photosPerEvent, 'Take at most 3 photos'),
+  /** The line's regulated fields, such as `containerType` and `containerCount`. */
+  fields: c.fieldValues.optional(),
+  /** `signedAt` is for a signature made at another time than the collection's `at`. */
+  signature: c.signatureInput.extend({ signedAt: c.instant.optional() }),
+});
+
+const driving = { method: 'post', access: ['driver'], resources: ['routes', 'batches', 'manifests'] } as const;
+
+export const drivingEndpoints = {
+  startRoute: endpoint({
+    ...driving,
+    path: '/routes/:id/start',
+    summary: 'Start a route',
+    body: c.driverCommand,
+    reply: route,
+  }),
+  collectStop: endpoint({
+    ...driving,
+    path: '/stops/:id/collect',
+    summary: "Record a collection with the generator's signature. The event's id is the clientId",
+    body: collectInput,
+    reply: batchEvent,
+    status: 201,
+  }),
+  skipStop: endpoint({
+    ...driving,
+    path: '/stops/:id/skip',
+    summary: 'Mark a stop as not collected',
+    body: c.driverCommand.extend({ reason: c.reason, ...position }),
+    reply: stop,
+  }),
+  departRoute: endpoint({
+    ...driving,
+    path: '/routes/:id/depart',
+    summary: 'Head to the facility',
+    body: c.driverCommand.extend(position),
+    reply: route,
+  }),
+  addPhoto: endpoint({
+    ...driving,
+    path: '/events/:id/photos',
+    summary: 'Add a photo to a collection',
+    upload: { part: 'photo', maxBytes: LIMITS.photoBytes },
+    body: c.write.extend({ takenAt: c.instant.optional() }),
+    reply: photo,
+    status: 201,
+    resources: ['batches'],
+  }),
+};

@@ -1,0 +1,212 @@
+import * as z from 'zod';
+import { BATCH_STATUSES, FIELD_OWNERS, MANIFEST_STATUSES, ROLES, SIGNER_ROLES } from '../vocabulary';
+import * as c from './common';
+import { endpoint } from './endpoint';
+import { organization } from './organization';
+import { facility, generator, site, vehicle, wasteType } from './setup';
+import { signature } from './signatures';
+
+export const manifest = z
+  .object({
+    id: z.string(),
+    orgId: z.string(),
+    number: z.string().nullable(),
+    status: z.enum(MANIFEST_STATUSES),
+    /** The day of issue in the organisation's time zone; for a draft, the day that it was opened. */
+    date: z.string(),
+    generatorId: z.string(),
+    generatorName: z.string(),
+    vehicleId: z.string(),
+    plate: z.string(),
+    facilityId: z.string(),
+    facilityName: z.string(),
+    officialNumber: z.string().nullable(),
+    hazardous: z.boolean(),
+    lineCount: z.int(),
+    varianceFlag: z.boolean(),
+    /** The profile's own legal test, where it has one. */
+    discrepancyFlag: z.boolean(),
+    missingFields: z.array(c.missingField),
+    /** The profile's deadline that it has reached while open. */
+    overdue: z.object({ label: z.string(), days: z.int() }).nullable(),
+    issuedAt: z.string().nullable(),
+    closedAt: z.string().nullable(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'Manifest' });
+export type Manifest = z.infer<typeof manifest>;
+
+export const manifestLine = z.object({
+  batchId: z.string(),
+  status: z.enum(BATCH_STATUSES),
+  site,
+  wasteType,
+  qtyCollected: z.string(),
+  unit: c.unit,
+  densityKgPerM3: z.string().nullable(),
+  collectedAt: z.string(),
+  /** What the driver and the facility entered, such as `containerCount`. */
+  fields: c.storedFields,
+  qtyReceived: z.string().nullable(),
+  unitReceived: c.unit.nullable(),
+  receivedAt: z.string().nullable(),
+  allocated: z.boolean(),
+  /** Received less rejected. */
+  qtyAccepted: z.string().nullable(),
+  qtyRejected: z.string().nullable(),
+  rejectReason: z.string().nullable(),
+  treatment: c.treatment.nullable(),
+  treatmentCode: z.string().nullable(),
+  treatmentNote: z.string().nullable(),
+  treatedAt: z.string().nullable(),
+  /** False when a volume with no density meets a weight. */
+  comparable: z.boolean(),
+  varianceFlag: z.boolean(),
+  variancePercent: z.string().nullable(),
+  discrepancyFlag: z.boolean(),
+});
+export type ManifestLine = z.infer<typeof manifestLine>;
+
+/** A field that was filled after signing. */
+export const addition = z.object({
+  owner: z.enum(FIELD_OWNERS),
+  ownerId: z.string(),
+  field: z.string(),
+  label: z.string(),
+  value: z.string(),
+  at: z.string(),
+  actorName: z.string(),
+});
+export type Addition = z.infer<typeof addition>;
+
+export const CORRECTABLE_FIELDS = ['qtyCollected', 'qtyReceived', 'qtyRejected', 'treatment', 'treatmentCode'] as const;
+export type CorrectableField = (typeof CORRECTABLE_FIELDS)[number];
+/** The role that entered a field, and so may raise its correction. */
+export const correctingRole = (field: CorrectableField) => (field === 'qtyCollected' ? 'driver' : 'disposal');
+
+export const correction = z
+  .object({
+    id: z.string(),
+    manifestId: z.string(),
+    batchId: z.string(),
+    field: z.enum(CORRECTABLE_FIELDS),
+    oldValue: z.string(),
+    newValue: z.string(),
+    reason: z.string(),
+    authorName: z.string(),
+    createdAt: z.string(),
+    status: z.enum(['pending', 'accepted', 'declined']),
+    deciderName: z.string().nullable(),
+    decidedAt: z.string().nullable(),
+  })
+  .meta({ id: 'Correction' });
+export type Correction = z.infer<typeof correction>;
+
+export const manifestDetail = manifest
+  .extend({
+    profileVersion: z.int(),
+    /** The parties as they were signed for, with any additions filled in. */
+    organization,
+    generator,
+    vehicle,
+    facility,
+    driverName: z.string(),
+    fields: c.storedFields,
+    lines: z.array(manifestLine),
+    /** Stops that the transporter signed for, whose collections have not reached the server. */
+    awaitedLines: z.int(),
+    signatures: z.array(signature.extend({ manifestId: z.string(), batchIds: z.array(z.string()) })),
+    awaitedSigners: z.array(z.enum(SIGNER_ROLES)),
+    /** The roles in which the caller may sign it now. */
+    canSignAs: z.array(z.enum(SIGNER_ROLES)),
+    additions: z.array(addition),
+    corrections: z.array(correction),
+    voided: z.object({ reason: z.string(), actorName: z.string(), at: z.string() }).nullable(),
+    replacesId: z.string().nullable(),
+    replacedById: z.string().nullable(),
+    /** SHA-256 of what was issued; once closed, of the whole record. Null for a draft. */
+    contentHash: z.string().nullable(),
+    /** The public page that the QR code opens. */
+    verifyUrl: z.string(),
+  })
+  .meta({ id: 'ManifestDetail' });
+export type ManifestDetail = z.infer<typeof manifestDetail>;
+
+export const manifestFilters = z
+  .object({
+    status: c.anyOf(MANIFEST_STATUSES),
+    /** Our number, its last digits alone, or an official number. */
+    number: c.text(60),
+    from: c.date,
+    to: c.date,
+    generatorId: c.id,
+    siteId: c.id,
+    facilityId: c.id,
+    vehicleId: c.id,
+    routeId: c.id,
+    wasteTypeId: c.id,
+    /** A waste code, with or without its spaces and star. */
+    code: c.text(40),
+    /** Only those that are overdue, lack a field, carry a variance, or await a decision on a correction. */
+    attention: z.enum(['overdue', 'missing', 'variance', 'correction']),
+  })
+  .partial();
+export type ManifestFilters = z.infer<typeof manifestFilters>;
+
+const cursor = z.string().regex(/^\d{4}-\d\d-\d\d_[0-9a-f-]{36}$/, 'This cursor is not valid');
+const reading = { method: 'get', access: ROLES, resources: ['manifests'] } as const;
+const writing = { method: 'post', access: ['admin'], resources: ['manifests', 'batches'] } as const;
+
+export const correctionInput = c.write.extend({
+  batchId: c.id,
+  field: z.enum(CORRECTABLE_FIELDS),
+  newValue: z.union([c.requiredText(40), z.number()]),
+  reason: c.reason,
+});
+
+export const manifestEndpoints = {
+  listManifests: endpoint({
+    ...reading,
+    path: '/manifests',
+    summary: 'List or search manifests',
+    query: manifestFilters.extend({ limit: c.pageQuery.shape.limit, cursor: cursor.optional() }),
+    reply: c.pageOf(manifest),
+  }),
+  getManifest: endpoint({
+    ...reading,
+    path: '/manifests/:id',
+    summary: 'Read a manifest in full',
+    reply: manifestDetail,
+  }),
+  fillManifest: endpoint({
+    ...writing,
+    method: 'patch',
+    path: '/manifests/:id',
+    summary: 'Fill empty fields of an open manifest, or of the line of `batchId`. A filled field is never overwritten',
+    body: c.write.extend({ batchId: c.id.optional(), fields: c.fieldValues.optional() }),
+    reply: manifestDetail,
+  }),
+  voidManifest: endpoint({
+    ...writing,
+    path: '/manifests/:id/void',
+    summary: 'Void an open manifest and move its lines to a replacement draft',
+    body: c.command.extend({ reason: c.reason }),
+    reply: manifestDetail,
+  }),
+  raiseCorrection: endpoint({
+    ...writing,
+    path: '/manifests/:id/corrections',
+    summary: 'Raise a correction to a closed manifest',
+    access: ['admin', 'driver', 'disposal'],
+    body: correctionInput,
+    reply: correction,
+    status: 201,
+  }),
+  decideCorrection: endpoint({
+    ...writing,
+    path: '/corrections/:id/decide',
+    summary: 'Accept or decline a correction',
+    body: c.write.extend({ accept: z.boolean() }),
+    reply: correction,
+  }),
+};

@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { FIELD_OWNERS, PROFILE_IDS, ROLES, STAGES } from '../vocabulary';
+import { edit, fieldKey, fieldValues, latitude, longitude, requiredText, storedFields, text } from './common';
+import { endpoint } from './endpoint';
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const regulatorySettings = z.object({
+  regulatoryProfile: z.enum(PROFILE_IDS, 'Choose a profile'),
+  /** Fields that the organisation requires beyond its profile. */
+  requiredFields: z.array(z.object({ owner: z.enum(FIELD_OWNERS), key: fieldKey, from: z.enum(STAGES) })).max(100),
+  customFields: z
+    .array(z.object({ owner: z.enum(['site', 'wasteType', 'manifest']), key: fieldKey, label: requiredText(60) }))
+    .max(30),
+  /** Days, by the key of one of the profile's deadlines. */
+  deadlineDays: z.record(fieldKey, z.int().min(1).max(3650)),
+});
+export type RegulatorySettings = z.infer<typeof regulatorySettings>;
+
+export const organizationInput = z.object({
+  name: requiredText(),
+  taxId: text(40),
+  manifestPrefix: z
+    .string('This is required')
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{1,12}$/, 'Use 1 to 12 letters or digits'),
+  authorityCode: text(60),
+  timeZone: requiredText(60).refine(isTimeZone, 'Choose a time zone, such as Europe/London'),
+  regulatoryProfile: regulatorySettings.shape.regulatoryProfile.optional(),
+});
+
+export const organizationChanges = organizationInput
+  .extend({
+    ...regulatorySettings.shape,
+    depotLat: latitude.nullable(),
+    depotLng: longitude.nullable(),
+    fields: fieldValues,
+  })
+  .partial()
+  .extend(edit.shape);
+
+export const organization = regulatorySettings
+  .extend({
+    id: z.string(),
+    name: z.string(),
+    taxId: z.string(),
+    manifestPrefix: z.string(),
+    authorityCode: z.string(),
+    timeZone: z.string(),
+    depotLat: z.number().nullable(),
+    depotLng: z.number().nullable(),
+    /** The stored PNG's key in the file store. */
+    logoPath: z.string().nullable(),
+    fields: storedFields,
+    version: z.int(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'Organization' });
+export type Organization = z.infer<typeof organization>;
+
+export const organizationEndpoints = {
+  getOrganization: endpoint({
+    method: 'get',
+    path: '/organization',
+    summary: "The caller's organisation and its manifest settings",
+    access: ROLES,
+    reply: organization,
+    resources: ['organization'],
+  }),
+  updateOrganization: endpoint({
+    method: 'patch',
+    path: '/organization',
+    summary: 'Change the organisation or its manifest settings',
+    access: ['admin'],
+    body: organizationChanges,
+    reply: organization,
+    resources: ['organization'],
+  }),
+  getLogo: endpoint({
+    method: 'get',
+    path: '/organization/logo',
+    summary: "The organisation's logo",
+    access: ROLES,
+    produces: 'image/png',
+    resources: ['organization'],
+  }),
+};

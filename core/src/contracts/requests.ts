@@ -1,0 +1,102 @@
+import * as z from 'zod';
+import { REQUEST_STATUSES } from '../vocabulary';
+import * as c from './common';
+import { endpoint } from './endpoint';
+
+export const requestInput = z.object({
+  siteId: c.id,
+  wasteTypeId: c.id,
+  estQty: c.quantity,
+  unit: c.unit,
+  windowStart: c.date,
+  windowEnd: c.date,
+  notes: c.text(2000).optional(),
+});
+
+/** The message for `windowEnd`, if the window is wrong. */
+export function windowError({ windowStart, windowEnd }: { windowStart: string; windowEnd: string }): string | null {
+  return windowEnd < windowStart ? 'The last day cannot be before the first' : null;
+}
+
+/** The names that a list shows beside the ids. */
+export const pickupNames = {
+  generatorId: z.string(),
+  generatorName: z.string(),
+  siteId: z.string(),
+  siteName: z.string(),
+  wasteTypeId: z.string(),
+  wasteCode: z.string(),
+  wasteName: z.string(),
+  hazardous: z.boolean(),
+};
+
+export const pickupRequest = z
+  .object({
+    id: z.string(),
+    batchId: z.string(),
+    ...pickupNames,
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    densityKgPerM3: z.string().nullable(),
+    estQty: z.string(),
+    unit: c.unit,
+    windowStart: z.string(),
+    windowEnd: z.string(),
+    notes: z.string(),
+    status: z.enum(REQUEST_STATUSES),
+    version: z.int(),
+    createdBy: z.string(),
+    createdAt: z.string(),
+  })
+  .meta({ id: 'PickupRequest' });
+export type PickupRequest = z.infer<typeof pickupRequest>;
+
+const access = ['admin', 'generator'] as const;
+const reading = { method: 'get', access, resources: ['requests'] } as const;
+const writing = { access, resources: ['requests', 'batches', 'routes'] } as const;
+const filters = { status: c.anyOf(REQUEST_STATUSES), siteId: c.id, generatorId: c.id, wasteTypeId: c.id };
+
+export const requestEndpoints = {
+  listRequests: endpoint({
+    ...reading,
+    path: '/requests',
+    summary: 'List pickup requests',
+    query: z.object(filters).partial().extend(c.pageQuery.shape),
+    reply: c.pageOf(pickupRequest),
+  }),
+  getRequest: endpoint({ ...reading, path: '/requests/:id', summary: 'Read a pickup request', reply: pickupRequest }),
+  createRequest: endpoint({
+    ...writing,
+    method: 'post',
+    path: '/requests',
+    summary: 'Request a pickup',
+    body: requestInput.extend(c.command.shape),
+    reply: pickupRequest,
+    status: 201,
+  }),
+  updateRequest: endpoint({
+    ...writing,
+    method: 'patch',
+    path: '/requests/:id',
+    summary: 'Edit a request that is not scheduled',
+    body: requestInput.partial().extend(c.edit.shape),
+    reply: pickupRequest,
+  }),
+  deleteRequest: endpoint({
+    ...writing,
+    method: 'delete',
+    path: '/requests/:id',
+    summary: 'Delete a request that is not scheduled. One that ever had a stop is cancelled instead',
+    body: c.write,
+    reply: c.removed,
+  }),
+  cancelRequest: endpoint({
+    ...writing,
+    method: 'post',
+    path: '/requests/:id/cancel',
+    summary: 'Cancel a request that is not collected',
+    body: c.command.extend({ reason: c.reason }),
+    reply: pickupRequest,
+  }),
+};

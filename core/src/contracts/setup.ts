@@ -1,0 +1,222 @@
+import * as z from 'zod';
+import { ROLES, type Resource, type Role } from '../vocabulary';
+import * as c from './common';
+import { endpoint } from './endpoint';
+
+const stored = { id: z.string(), orgId: z.string(), archived: z.boolean(), version: z.int(), createdAt: z.string() };
+const regulated = { ...stored, fields: c.storedFields };
+const fields = c.fieldValues.optional();
+
+export const generatorInput = z.object({
+  legalName: c.requiredText(),
+  taxId: c.text(40).optional(),
+  registrationNo: c.text(60).optional(),
+  fields,
+});
+export const generator = z
+  .object({ ...regulated, legalName: z.string(), taxId: z.string(), registrationNo: z.string() })
+  .meta({ id: 'Generator' });
+export type Generator = z.infer<typeof generator>;
+
+export const siteInput = z.object({
+  generatorId: c.id,
+  name: c.requiredText(),
+  address: c.text(400),
+  lat: c.latitude,
+  lng: c.longitude,
+  contactName: c.text().optional(),
+  contactPhone: c.text(40).optional(),
+  openingHours: c.text().optional(),
+  accessNotes: c.text(1000).optional(),
+  fields,
+});
+export const site = z
+  .object({
+    ...regulated,
+    generatorId: z.string(),
+    name: z.string(),
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    contactName: z.string(),
+    contactPhone: z.string(),
+    openingHours: z.string(),
+    accessNotes: z.string(),
+  })
+  .meta({ id: 'Site' });
+export type Site = z.infer<typeof site>;
+
+export const wasteTypeInput = z.object({
+  code: c.text(40),
+  name: c.requiredText(500),
+  hazardous: z.boolean('Say whether it is hazardous'),
+  defaultUnit: c.unit,
+  densityKgPerM3: c.quantity.nullish(),
+  fields,
+});
+export const wasteType = z
+  .object({
+    ...regulated,
+    code: z.string(),
+    name: z.string(),
+    hazardous: z.boolean(),
+    defaultUnit: c.unit,
+    densityKgPerM3: z.string().nullable(),
+  })
+  .meta({ id: 'WasteType' });
+export type WasteType = z.infer<typeof wasteType>;
+
+export const vehicleInput = z.object({
+  plate: c.requiredText(20),
+  capacityKg: c.quantity,
+  permitNo: c.text(60).optional(),
+  permitExpiry: c.date.nullish(),
+  fields,
+});
+export const vehicle = z
+  .object({
+    ...regulated,
+    plate: z.string(),
+    capacityKg: z.string(),
+    permitNo: z.string(),
+    permitExpiry: z.string().nullable(),
+  })
+  .meta({ id: 'Vehicle' });
+export type Vehicle = z.infer<typeof vehicle>;
+
+export const facilityInput = z.object({
+  name: c.requiredText(),
+  licenseNo: c.text(60),
+  address: c.text(400),
+  lat: c.latitude,
+  lng: c.longitude,
+  /** Empty means that it accepts every type. */
+  acceptedWasteTypeIds: z.array(c.id).max(1000).optional(),
+  fields,
+});
+export const facility = z
+  .object({
+    ...regulated,
+    name: z.string(),
+    licenseNo: z.string(),
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    acceptedWasteTypeIds: z.array(z.string()),
+  })
+  .meta({ id: 'Facility' });
+export type Facility = z.infer<typeof facility>;
+
+export const userInput = z.object({
+  role: z.enum(ROLES, 'Choose a role'),
+  name: c.requiredText(80),
+  email: c.email,
+  phone: c.text(40).optional(),
+  generatorId: c.id.nullish(),
+  facilityId: c.id.nullish(),
+  active: z.boolean().optional(),
+});
+export const user = z
+  .object({
+    ...stored,
+    role: z.enum(ROLES),
+    name: z.string(),
+    email: z.string(),
+    phone: z.string(),
+    generatorId: z.string().nullable(),
+    facilityId: z.string().nullable(),
+    active: z.boolean(),
+    /** Has not accepted the invite yet. */
+    invited: z.boolean(),
+    inviteUrl: z.string().optional(),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof user>;
+
+const listQuery = c.pageQuery.extend({ q: c.text(100).optional(), archived: c.flag.optional() });
+
+/** The five calls that every Setup list has. */
+function setupList<Input extends z.ZodRawShape, Item extends z.ZodType, Query extends z.ZodType>(
+  resource: Resource,
+  readers: readonly Role[],
+  { input, item, query }: { input: z.ZodObject<Input>; item: Item; query: Query },
+) {
+  const [all, one] = [`/${resource}`, `/${resource}/:id`] as const;
+  const reading = { method: 'get', access: readers, resources: [resource] } as const;
+  const writing = { access: ['admin'], resources: [resource] } as const;
+  const changes = input.partial().extend({ ...c.edit.shape, archived: z.boolean().optional() });
+  return {
+    list: endpoint({ ...reading, path: all, summary: `List ${resource}`, query, reply: c.pageOf(item) }),
+    get: endpoint({ ...reading, path: one, summary: `Read one of the ${resource}`, reply: item }),
+    create: endpoint({
+      ...writing,
+      method: 'post',
+      path: all,
+      summary: `Add to the ${resource}`,
+      body: input.extend(c.write.shape),
+      reply: item,
+      status: 201,
+    }),
+    update: endpoint({
+      ...writing,
+      method: 'patch',
+      path: one,
+      summary: `Change or archive one of the ${resource}`,
+      body: changes,
+      reply: item,
+    }),
+    remove: endpoint({
+      ...writing,
+      method: 'delete',
+      path: one,
+      summary: `Delete one of the ${resource}, if it has no history`,
+      body: c.write,
+      reply: c.removed,
+    }),
+  };
+}
+
+export const setupLists = {
+  generators: setupList('generators', ['admin', 'generator'], {
+    input: generatorInput,
+    item: generator,
+    query: listQuery,
+  }),
+  sites: setupList('sites', ['admin', 'generator'], {
+    input: siteInput,
+    item: site,
+    query: listQuery.extend({ generatorId: c.id.optional() }),
+  }),
+  wasteTypes: setupList('waste-types', ROLES, {
+    input: wasteTypeInput,
+    item: wasteType,
+    query: listQuery.extend({ hazardous: c.flag.optional() }),
+  }),
+  vehicles: setupList('vehicles', ['admin'], { input: vehicleInput, item: vehicle, query: listQuery }),
+  facilities: setupList('facilities', ['admin', 'disposal'], {
+    input: facilityInput,
+    item: facility,
+    query: listQuery,
+  }),
+  users: setupList('users', ['admin'], {
+    input: userInput,
+    item: user,
+    query: listQuery.extend({ role: z.enum(ROLES).optional(), active: c.flag.optional() }),
+  }),
+};
+
+type Lists = typeof setupLists;
+type SetupEndpoints = {
+  [
+    Name in `${keyof Lists}.${keyof Lists['sites']}`
+  ]: Name extends `${infer List extends keyof Lists}.${infer Action extends keyof Lists['sites']}`
+    ? Lists[List][Action]
+    : never;
+};
+
+/** Named `sites.list`, `sites.get`, `sites.create`, `sites.update`, `sites.remove`, and so on. */
+export const setupEndpoints = Object.fromEntries(
+  Object.entries(setupLists).flatMap(([list, calls]) =>
+    Object.entries(calls).map(([action, call]) => [`${list}.${action}`, call]),
+  ),
+) as SetupEndpoints;

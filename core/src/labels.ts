@@ -1,0 +1,46 @@
+import type { AnyStatus } from './palette';
+import type { Role, SignerRole, Treatment, Unit } from './vocabulary';
+
+// English names. The front ends pass them through translation.
+
+export const STATUS_LABELS: Record<AnyStatus, string> = {
+  requested: 'Requested',
+  pending: 'Pending',
+  planned: 'Planned',
+  draft: 'Draft',
+  scheduled: 'Scheduled',
+  collected: 'Collected',
+  issued: 'Issued',
+  in_progress: 'In progress',
+  in_transit: 'In transit',
+  received: 'Received',
+  disposed: 'Disposed',
+  closed: 'Closed',
+  completed: 'Completed',
+  done: 'Done',
+  rejected: 'Rejected',
+  skipped: 'Not collected',
+  void: 'Void',
+  cancelled: 'Cancelled',
+};
+
+export const TREATMENT_LABELS: Record<Treatment, string> = {
+  landfill: 'Landfill',
+  recycling: 'Recycling',
+  incineration: 'Incineration',
+  co_processing: 'Co-processing',
+  other: 'Other',
+};
+
+export const ROLE_LABELS: Record<Role, string> = {
+  admin: 'Admin',
+  driver: 'Driver',
+  disposal: 'Disposal operator',
+  generator: 'Generator',
+};
+export const SIGNER_LABELS: Record<SignerRole, string> = {
+  generator: 'Generator',
+  transporter: 'Transporter',
+  receiver: 'Receiver',
+};
+export const UNIT_LABELS: Record<Unit, string> = { kg: 'kg', t: 't', L: 'L', m3: 'm³' };

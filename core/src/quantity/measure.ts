@@ -1,0 +1,103 @@
+import Big from 'big.js';
+import type { Unit } from '../vocabulary';
+
+export interface Amount {
+  qty: string;
+  unit: Unit;
+  densityKgPerM3?: string | null;
+}
+
+/** A sum that keeps apart what has no known weight. */
+export interface Total {
+  kg: string;
+  litres: string;
+}
+
+const isVolume = (unit: Unit) => unit === 'L' || unit === 'm3';
+
+/** Kilograms for a weight, litres for a volume. */
+const inBaseUnit = ({ qty, unit }: Amount) => new Big(qty).times(unit === 't' || unit === 'm3' ? 1000 : 1);
+
+function exactKg(amount: Amount): Big | null {
+  if (!isVolume(amount.unit)) return inBaseUnit(amount);
+  return amount.densityKgPerM3 ? inBaseUnit(amount).times(amount.densityKgPerM3).div(1000) : null;
+}
+
+/** Null for a volume with no density. */
+export function toKg(amount: Amount): string | null {
+  return exactKg(amount)?.round(3).toFixed() ?? null;
+}
+
+export function total(amounts: Iterable<Amount>): Total {
+  let kg = new Big(0);
+  let litres = new Big(0);
+  for (const amount of amounts) {
+    const weight = exactKg(amount);
+    if (weight) kg = kg.plus(weight);
+    else litres = litres.plus(inBaseUnit(amount));
+  }
+  return { kg: kg.round(3).toFixed(), litres: litres.toFixed() };
+}
+
+export const add = (a: string, b: string): string => new Big(a).plus(b).toFixed();
+export const subtract = (a: string, b: string): string => new Big(a).minus(b).toFixed();
+export const compareQuantities = (a: string, b: string): number => new Big(a).cmp(b);
+
+/** Both on one scale, or null when a volume with no density meets a weight. */
+function onOneScale(a: Amount, b: Amount): [Big, Big] | null {
+  if (isVolume(a.unit) === isVolume(b.unit)) return [inBaseUnit(a), inBaseUnit(b)];
+  const [kgA, kgB] = [exactKg(a), exactKg(b)];
+  return kgA && kgB ? [kgA, kgB] : null;
+}
+
+export const VARIANCE_PERCENT = 5;
+
+export interface Variance {
+  comparable: boolean;
+  flagged: boolean;
+  /** Received against collected, signed, to one decimal place. */
+  percent: string | null;
+}
+
+export function variance(collected: Amount, received: Amount, limitPercent = VARIANCE_PERCENT): Variance {
+  const pair = onOneScale(collected, received);
+  if (!pair) return { comparable: false, flagged: false, percent: null };
+  const difference = pair[1].minus(pair[0]).times(100);
+  return {
+    comparable: true,
+    flagged: difference.abs().gt(pair[0].times(limitPercent)),
+    percent: difference.div(pair[0]).round(1).toFixed(),
+  };
+}
+
+export interface CapacityUse {
+  total: Total;
+  percent: number;
+  over: boolean;
+}
+
+export function capacityUse(amounts: Iterable<Amount>, capacityKg: string): CapacityUse {
+  const sum = total(amounts);
+  const kg = new Big(sum.kg);
+  return { total: sum, percent: kg.times(100).div(capacityKg).round(0).toNumber(), over: kg.gt(capacityKg) };
+}
+
+/** Over three times the estimate is more often a slip of the finger than a big load. */
+export function isFarAboveEstimate(entered: Amount, estimate: Amount): boolean {
+  const pair = onOneScale(entered, estimate);
+  return pair !== null && pair[0].gt(pair[1].times(3));
+}
+
+/** Splits one weighbridge figure in proportion to the shares. The parts sum to it exactly, to the gram. */
+export function allocate(netKg: string, sharesKg: string[]): string[] {
+  const whole = sharesKg.reduce((sum, share) => sum.plus(share), new Big(0));
+  let shareSoFar = new Big(0);
+  let givenSoFar = new Big(0);
+  return sharesKg.map((share) => {
+    shareSoFar = shareSoFar.plus(share);
+    const due = shareSoFar.times(netKg).div(whole).round(3);
+    const part = due.minus(givenSoFar);
+    givenSoFar = due;
+    return part.toFixed();
+  });
+}
