@@ -1,0 +1,47 @@
+import type { KeyObject } from 'node:crypto';
+import type { BodyOf, EndpointName, Endpoints, QueryOf, ReplyOf, Role } from '@waste/core';
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Db } from './db/tables';
+import type { FileStore } from './gateways/files';
+import type { LiveBus } from './gateways/live';
+import type { Mailer } from './gateways/mail';
+
+/** All that touches the outside world. It is passed in, so that tests and the demo can set the clock. */
+export interface Context {
+  config: Config;
+  db: Db;
+  clock: () => Date;
+  files: FileStore;
+  mailer: Mailer;
+  live: LiveBus;
+  log: Logger;
+  signingKey: KeyObject;
+}
+
+/** Who is asking. Every query takes its scope from this. */
+export interface Caller {
+  id: string;
+  orgId: string;
+  role: Role;
+  name: string;
+  generatorId: string | null;
+  facilityId: string | null;
+}
+
+/** One request, authenticated and parsed by its contract. */
+export interface Call<Name extends EndpointName = EndpointName> {
+  context: Context;
+  name: Name;
+  caller: Endpoints[Name]['access'] extends 'public' ? null : Caller;
+  /** The path's `:id`, or empty. */
+  id: string;
+  query: QueryOf<Endpoints[Name]>;
+  body: BodyOf<Endpoints[Name]>;
+  /** The uploaded file, for a call that takes one. */
+  file?: Buffer;
+  /** The admin who brought in this record from a driver's shared file. */
+  importedBy?: Caller;
+}
+
+export type Reply<Name extends EndpointName> = Promise<ReplyOf<Endpoints[Name]>>;

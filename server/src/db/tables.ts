@@ -1,0 +1,10 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts';
+import type { DashboardTables } from './tables/dashboard';
+import type { RecordTables } from './tables/records';
+import type { SetupTables } from './tables/setup';
+
+export type Tables = SetupTables & AccountTables & RecordTables & DashboardTables;
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

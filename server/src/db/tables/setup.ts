@@ -1,0 +1,105 @@
+import type { ProfileId, RegulatorySettings, Role, Unit } from '@waste/core';
+import type { Bit, Json } from './columns';
+
+type Fields = Json<Record<string, string>>;
+
+export interface OrganizationRow {
+  id: string;
+  name: string;
+  taxId: string;
+  manifestPrefix: string;
+  authorityCode: string;
+  timeZone: string;
+  regulatoryProfile: ProfileId;
+  requiredFields: Json<RegulatorySettings['requiredFields']>;
+  customFields: Json<RegulatorySettings['customFields']>;
+  deadlineDays: Json<RegulatorySettings['deadlineDays']>;
+  depotLat: number | null;
+  depotLng: number | null;
+  logoPath: string | null;
+  fields: Fields;
+  version: number;
+  createdAt: string;
+  /** The head of its audit chain. */
+  auditSeq: number;
+  auditHash: string;
+}
+
+interface ListRow {
+  id: string;
+  orgId: string;
+  archived: Bit;
+  version: number;
+  /** Its searchable text, in lower case. */
+  search: string;
+  createdAt: string;
+}
+
+export interface UserRow extends ListRow {
+  role: Role;
+  name: string;
+  email: string;
+  phone: string;
+  generatorId: string | null;
+  facilityId: string | null;
+  active: Bit;
+  invited: Bit;
+  notificationsEnabled: Bit;
+  passwordHash: string | null;
+  lastSeenAt: string | null;
+}
+
+/** A Setup record as it stood from one write on. Manifests are made from these, never from the live rows. */
+export interface RevisionRow {
+  id: string;
+  orgId: string;
+  recordId: string;
+  /** The write's place in the audit chain. */
+  seq: number;
+  record: string;
+  actorName: string;
+  at: string;
+}
+
+export interface SetupTables {
+  organizations: OrganizationRow;
+  generators: ListRow & { legalName: string; taxId: string; registrationNo: string; fields: Fields };
+  sites: ListRow & {
+    generatorId: string;
+    name: string;
+    address: string;
+    lat: number;
+    lng: number;
+    contactName: string;
+    contactPhone: string;
+    openingHours: string;
+    accessNotes: string;
+    fields: Fields;
+  };
+  wasteTypes: ListRow & {
+    code: string;
+    name: string;
+    hazardous: Bit;
+    defaultUnit: Unit;
+    densityKgPerM3: string | null;
+    fields: Fields;
+  };
+  vehicles: ListRow & {
+    plate: string;
+    capacityKg: string;
+    permitNo: string;
+    permitExpiry: string | null;
+    fields: Fields;
+  };
+  facilities: ListRow & {
+    name: string;
+    licenseNo: string;
+    address: string;
+    lat: number;
+    lng: number;
+    acceptedWasteTypeIds: Json<string[]>;
+    fields: Fields;
+  };
+  users: UserRow;
+  revisions: RevisionRow;
+}

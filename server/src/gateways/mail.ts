@@ -1,0 +1,33 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import nodemailer from 'nodemailer';
+import { v7 as newId } from 'uuid';
+import type { Config } from '../config';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** Sends by SMTP or, with no server set, writes each message to the data folder. */
+export function createMailer({ smtpUrl, mailFrom, publicUrl, dataDir }: Config): Mailer {
+  const from = mailFrom ?? `no-reply@${new URL(publicUrl).hostname}`;
+  if (smtpUrl) {
+    const transport = nodemailer.createTransport(smtpUrl);
+    return { send: async (mail) => void (await transport.sendMail({ from, ...mail })) };
+  }
+  const folder = path.join(dataDir, 'mail');
+  return {
+    async send({ to, subject, text }) {
+      await mkdir(folder, { recursive: true, mode: 0o700 });
+      await writeFile(path.join(folder, `${newId()}.txt`), `To: ${to}\nSubject: ${subject}\n\n${text}\n`, {
+        mode: 0o600,
+      });
+    },
+  };
+}

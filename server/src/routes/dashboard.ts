@@ -1,0 +1,3 @@
+import type { Handlers } from '../controllers/handler';
+
+export const dashboardRoutes = {} satisfies Handlers;

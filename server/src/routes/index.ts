@@ -1,0 +1,59 @@
+import { endpoints, id as idFormat, type Endpoint, type EndpointName } from '@waste/core';
+import { Router, type RequestHandler } from 'express';
+import type { Caller, Context } from '../context';
+import type { Handlers, Http } from '../controllers/handler';
+import { forbidden, found, notFound, parse } from '../errors';
+import { authenticate } from '../middleware/authenticate';
+import { readBody } from '../middleware/readBody';
+import { accountRoutes } from './account';
+import { dashboardRoutes } from './dashboard';
+import { documentRoutes } from './document';
+import { liveRoutes } from './live';
+import { outboxRoutes } from './outbox';
+import { recordRoutes } from './record';
+import { systemRoutes } from './system';
+
+export const handlers: Handlers = {
+  ...systemRoutes,
+  ...accountRoutes,
+  ...recordRoutes,
+  ...outboxRoutes,
+  ...documentRoutes,
+  ...liveRoutes,
+  ...dashboardRoutes,
+};
+
+function allow(roles: readonly string[]): RequestHandler {
+  return (_req, res, next) => next(roles.includes((res.locals.caller as Caller).role) ? undefined : forbidden());
+}
+
+function run(context: Context, name: EndpointName, endpoint: Endpoint): RequestHandler {
+  const handler = handlers[name] as (call: object, http: Http) => Promise<unknown>;
+  return async (req, res) => {
+    const raw = Buffer.isBuffer(req.body);
+    const call = {
+      context,
+      name,
+      caller: res.locals.caller ?? null,
+      id: req.params.id === undefined ? '' : found(idFormat.safeParse(req.params.id).data),
+      query: endpoint.query && parse(endpoint.query, req.query),
+      body: endpoint.body && parse(endpoint.body, req.body ?? {}),
+      file: raw ? req.body : req.file?.buffer,
+    };
+    const reply = await handler(call, { req, res });
+    if (!endpoint.produces) res.status(endpoint.status ?? 200).json(reply);
+  };
+}
+
+/** Mounts each contract with its stated access, so that no route can lack one. */
+export function apiRouter(context: Context): Router {
+  const router = Router();
+  const signedIn = authenticate(context);
+  for (const name of Object.keys(handlers) as EndpointName[]) {
+    const endpoint: Endpoint = endpoints[name];
+    const guards = endpoint.access === 'public' ? [] : [signedIn, allow(endpoint.access)];
+    router[endpoint.method](endpoint.path, ...guards, ...readBody(endpoint), run(context, name, endpoint));
+  }
+  router.use((_req, _res, next) => next(notFound()));
+  return router;
+}
