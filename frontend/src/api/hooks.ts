@@ -1,0 +1,87 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { endpoints, type EndpointName, type Page } from '@waste/core';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { api, type StoreExtra } from './cache';
+import { isRetryable, toFailure, type Failure } from './failure';
+import type { Args, Http, Reply } from './http';
+
+export type ListName = { [Name in EndpointName]: Reply<Name> extends Page<unknown> ? Name : never }[EndpointName];
+export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never;
+
+export function useHttp(): Http {
+  const dispatch = useDispatch<ThunkDispatch<unknown, StoreExtra, UnknownAction>>();
+  return useMemo(() => dispatch((_dispatch, _state, { http }) => http), [dispatch]);
+}
+
+/** One cached reply, kept fresh by writes and live messages. Null `args` skips the call. */
+export function useRead<Name extends EndpointName>(name: Name, args: Args<Name> | null) {
+  const { currentData, error, isFetching, refetch } = api.useReadQuery(args ? { name, args } : skipToken);
+  return {
+    data: currentData as Reply<Name> | undefined,
+    failure: error ? toFailure(error) : undefined,
+    isFetching,
+    refetch,
+  };
+}
+
+/** A paged list. `items` is undefined until the first page has come. */
+export function useList<Name extends ListName>(name: Name, args: Args<Name> | null) {
+  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = api.usePagesInfiniteQuery(
+    args ? { name, args } : skipToken,
+  );
+  const items = useMemo(
+    () => currentData?.pages.flatMap((page) => page.items) as ItemOf<Name>[] | undefined,
+    [currentData],
+  );
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  }, [hasNextPage, isFetching, fetchNextPage]);
+  return { items, failure: error ? toFailure(error) : undefined, isFetching, hasMore: hasNextPage, loadMore, refetch };
+}
+
+/** `queued` means that the phone has stored the write and will send it when it can. */
+export type Outcome<T> = { status: 'saved'; data: T } | { status: 'queued' } | { status: 'failed'; failure: Failure };
+
+/** Stores a write to be sent later. Resolves to false if it is of a kind that is never queued. */
+export type QueueWrite = (name: EndpointName, args: { clientId: string }) => Promise<boolean>;
+
+export interface WriteExtra extends StoreExtra {
+  queueWrite?: QueueWrite;
+}
+
+/**
+ * A write that never rejects. Trying the same content again after a failure reuses its clientId,
+ * so a lost reply or a double tap never doubles a record.
+ */
+export function useWrite<Name extends EndpointName>(name: Name) {
+  const dispatch = useDispatch<ThunkDispatch<unknown, WriteExtra, UnknownAction>>();
+  const [state, setState] = useState<{ isSaving: boolean; failure?: Failure }>({ isSaving: false });
+  const attempt = useRef<{ content: string; clientId: string } | null>(null);
+
+  const run = useCallback(
+    (args: Args<Name>) =>
+      dispatch(async (_dispatch, _state, { http, queueWrite }): Promise<Outcome<Reply<Name>>> => {
+        const content = JSON.stringify(args);
+        if (attempt.current?.content !== content) attempt.current = { content, clientId: http.newId() };
+        const sent = { clientId: attempt.current.clientId, ...args };
+        setState({ isSaving: true });
+        let outcome: Outcome<Reply<Name>>;
+        try {
+          outcome = { status: 'saved', data: await http.call(name, sent) };
+          dispatch(api.util.invalidateTags([...endpoints[name].resources]));
+        } catch (error) {
+          const failure = toFailure(error);
+          const queued = isRetryable(failure) && (await queueWrite?.(name, sent).catch(() => false));
+          outcome = queued ? { status: 'queued' } : { status: 'failed', failure };
+        }
+        if (outcome.status !== 'failed') attempt.current = null;
+        setState({ isSaving: false, failure: outcome.status === 'failed' ? outcome.failure : undefined });
+        return outcome;
+      }),
+    [dispatch, name],
+  );
+  const clearFailure = useCallback(() => setState((now) => ({ isSaving: now.isSaving })), []);
+  return { run, clearFailure, ...state };
+}

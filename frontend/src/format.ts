@@ -1,0 +1,66 @@
+import { UNIT_LABELS, type ErrorBody, type Phrase, type Total, type Unit } from '@waste/core';
+import type { TFunction } from 'i18next';
+import { useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SessionContext } from './session';
+
+/** The device's own region decides the order of day and month, when it speaks the chosen language. */
+function localeFor(language: string): string {
+  const device = new Intl.DateTimeFormat().resolvedOptions().locale;
+  return device.slice(0, 2) === language.slice(0, 2) ? device : language;
+}
+
+export function createFormat(t: TFunction, language: string, timeZone?: string) {
+  const locale = localeFor(language);
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const days = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
+  const instants = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone,
+  });
+  const times = new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit', timeZone });
+  const quantity = (qty: string, unit: Unit) => `${numbers.format(Number(qty))} ${UNIT_LABELS[unit]}`;
+  const phrase = ({ template, values }: Phrase) => t(template, { replace: values });
+  return {
+    locale,
+    number: (value: number | string) => numbers.format(Number(value)),
+    quantity,
+    /** "800 kg + 200 L" when some of it has no known weight. */
+    total: ({ kg, litres }: Total) =>
+      [(kg !== '0' || litres === '0') && quantity(kg, 'kg'), litres !== '0' && quantity(litres, 'L')]
+        .filter(Boolean)
+        .join(' + '),
+    /** A plain `YYYY-MM-DD`. */
+    date: (day: string) => days.format(new Date(day)),
+    /** In the organisation's time zone. */
+    dateTime: (instant: string | number) => instants.format(new Date(instant)),
+    time: (instant: string | number) => times.format(new Date(instant)),
+    phrase,
+    failure(error: ErrorBody): string {
+      const problem = Object.values(error.fields ?? {})[0];
+      if (error.code === 'invalid' && problem) return t(problem);
+      return error.phrase ? phrase(error.phrase) : t(error.message);
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+// Intl formatters are slow to build, and every row of a list asks for them.
+const formats = new Map<string, Format>();
+
+export function useFormat(): Format {
+  const { i18n } = useTranslation();
+  const timeZone = useContext(SessionContext)?.organization.timeZone;
+  const { language } = i18n;
+  return useMemo(() => {
+    const key = `${language} ${timeZone}`;
+    const format = formats.get(key) ?? createFormat(i18n.getFixedT(language), language, timeZone);
+    formats.set(key, format);
+    return format;
+  }, [i18n, language, timeZone]);
+}

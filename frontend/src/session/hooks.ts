@@ -1,0 +1,22 @@
+import { rulesFor, type Me, type Organization, type Profile } from '@waste/core';
+import { createContext, useContext, useMemo } from 'react';
+
+export interface Session {
+  me: Me;
+  organization: Organization;
+}
+
+/** Each front end provides this around its signed-in screens. */
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession is for signed-in screens');
+  return session;
+}
+
+/** The organisation's regulation profile, with its own fields worked in. */
+export function useRules(): Profile {
+  const { organization } = useSession();
+  return useMemo(() => rulesFor(organization), [organization]);
+}
