@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import type { LiveMessage } from '@waste/core';
 
 /** Who may hear of a change: everyone in an organisation, its admins, a generator's or a facility's users, or one user. */
@@ -11,20 +10,48 @@ export interface Change extends LiveMessage {
 export interface LiveBus {
   /** Called after commit. It never throws. */
   publish(changes: Change[]): void;
-  subscribe(topics: Topic[], listener: (message: LiveMessage) => void): () => void;
+  /** A listener hears each change once. After `onDropped` it hears no more, and may have missed some. */
+  subscribe(topics: Topic[], listener: (message: LiveMessage) => void, onDropped?: () => void): () => void;
+  /** False while changes made by other processes cannot be heard. */
+  isConnected(): boolean;
+  dropListeners(): void;
   close(): Promise<void>;
 }
 
+interface Subscription {
+  listener: (message: LiveMessage) => void;
+  drop: () => void;
+}
+
+/** Carries changes within one process. */
 export function localBus(): LiveBus {
-  const emitter = new EventEmitter().setMaxListeners(0);
+  const byTopic = new Map<Topic, Set<Subscription>>();
+  const listeningTo = (topics: Topic[]) => new Set(topics.flatMap((topic) => [...(byTopic.get(topic) ?? [])]));
+  const dropListeners = () => listeningTo([...byTopic.keys()]).forEach(({ drop }) => drop());
+
   return {
     publish(changes) {
-      for (const { topics, ...message } of changes) for (const topic of topics) emitter.emit(topic, message);
+      for (const { topics, ...message } of changes) for (const { listener } of listeningTo(topics)) listener(message);
     },
-    subscribe(topics, listener) {
-      for (const topic of topics) emitter.on(topic, listener);
-      return () => topics.forEach((topic) => emitter.off(topic, listener));
+    subscribe(topics, listener, onDropped) {
+      function unsubscribe() {
+        for (const topic of topics) {
+          byTopic.get(topic)?.delete(subscription);
+          if (byTopic.get(topic)?.size === 0) byTopic.delete(topic);
+        }
+      }
+      const subscription: Subscription = {
+        listener,
+        drop() {
+          unsubscribe();
+          onDropped?.();
+        },
+      };
+      for (const topic of topics) byTopic.set(topic, (byTopic.get(topic) ?? new Set<Subscription>()).add(subscription));
+      return unsubscribe;
     },
-    close: async () => void emitter.removeAllListeners(),
+    isConnected: () => true,
+    dropListeners,
+    close: async () => dropListeners(),
   };
 }

@@ -1,1 +1,5 @@
-export const planning: Record<string, string> = {};
+export const planning: Record<string, string> = {
+  Live: 'Ao vivo',
+  'Updated {{time}}': 'Atualizado às {{time}}',
+  'Connecting…': 'Conectando…',
+};
