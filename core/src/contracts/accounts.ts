@@ -58,6 +58,15 @@ export const usageRecord = z.object({
 });
 export type UsageRecord = z.infer<typeof usageRecord>;
 
+/** Its link is null once it has expired. */
+export const invite = z.object({
+  inviteUrl: z.string().nullable(),
+  expiresAt: z.string().nullable(),
+  /** The mail has been tried and has not gone yet. */
+  mailDelayed: z.boolean(),
+});
+export type Invite = z.infer<typeof invite>;
+
 const open = { method: 'post', access: 'public', resources: [] } as const;
 const own = { access: ROLES, resources: ['users'] } as const;
 const refreshBody = z.object({ refreshToken: token.optional() });
@@ -101,6 +110,23 @@ export const accountEndpoints = {
   }),
   refresh: endpoint({ ...open, path: '/auth/refresh', summary: 'Renew both tokens', body: refreshBody, reply: tokens }),
   logout: endpoint({ ...open, path: '/auth/logout', summary: 'End a session', body: refreshBody, reply: c.done }),
+  getInvite: endpoint({
+    method: 'get',
+    path: '/users/:id/invite',
+    summary: 'The invite link of a user who has not accepted yet',
+    access: ['admin'],
+    reply: invite,
+    resources: ['users'],
+  }),
+  resendInvite: endpoint({
+    method: 'post',
+    path: '/users/:id/invite',
+    summary: 'Mail a new invite, which replaces the last one',
+    access: ['admin'],
+    body: c.write,
+    reply: invite,
+    resources: ['users'],
+  }),
   getMe: endpoint({ ...own, method: 'get', path: '/me', summary: 'The signed-in user', reply: me }),
   updateMe: endpoint({
     ...own,

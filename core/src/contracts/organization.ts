@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { FIELD_OWNERS, PROFILE_IDS, ROLES, STAGES } from '../vocabulary';
-import { edit, fieldKey, fieldValues, latitude, longitude, requiredText, storedFields, text } from './common';
+import { edit, fieldKey, fieldValues, latitude, longitude, requiredText, storedFields, text, write } from './common';
 import { endpoint } from './endpoint';
 
 function isTimeZone(name: string): boolean {
@@ -66,6 +66,8 @@ export const organization = regulatorySettings
   .meta({ id: 'Organization' });
 export type Organization = z.infer<typeof organization>;
 
+export const LOGO_BYTES = 5 * 1024 * 1024;
+
 export const organizationEndpoints = {
   getOrganization: endpoint({
     method: 'get',
@@ -90,6 +92,25 @@ export const organizationEndpoints = {
     summary: "The organisation's logo",
     access: ROLES,
     produces: 'image/png',
+    resources: ['organization'],
+  }),
+  setLogo: endpoint({
+    method: 'post',
+    path: '/organization/logo',
+    summary: 'Replace the logo with a PNG, JPEG or WebP picture',
+    access: ['admin'],
+    upload: { part: 'logo', maxBytes: LOGO_BYTES },
+    body: write,
+    reply: organization,
+    resources: ['organization'],
+  }),
+  removeLogo: endpoint({
+    method: 'delete',
+    path: '/organization/logo',
+    summary: 'Remove the logo',
+    access: ['admin'],
+    body: write,
+    reply: organization,
     resources: ['organization'],
   }),
 };

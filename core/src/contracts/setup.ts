@@ -128,7 +128,10 @@ export const user = z
     active: z.boolean(),
     /** Has not accepted the invite yet. */
     invited: z.boolean(),
+    /** In the reply to a write that invited them. */
     inviteUrl: z.string().optional(),
+    /** In the reply to a write that deactivated a driver who has a route under way. */
+    warning: z.string().optional(),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof user>;

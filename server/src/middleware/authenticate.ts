@@ -1,10 +1,12 @@
 import type { RequestHandler } from 'express';
 import type { Context } from '../context';
-import { unauthorized } from '../errors';
+import { identify } from '../services/accounts/sessions';
 
-/** Puts the caller in `res.locals.caller`, and the token's expiry (ms) in `res.locals.expiresAt`. */
-export function authenticate(_context: Context): RequestHandler {
-  return () => {
-    throw unauthorized();
+/** Puts `caller`, `sessionId` and the token's expiry (`expiresAt`, in ms) in `res.locals`. */
+export function authenticate(context: Context): RequestHandler {
+  return async (req, res, next) => {
+    const token = /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    Object.assign(res.locals, await identify(context, token));
+    next();
   };
 }

@@ -1,6 +1,6 @@
 import type { Organization } from '@waste/core';
 import type { Db } from '../db/tables';
-import { fromJson } from '../db/tables/columns';
+import { fromJson, toJson } from '../db/tables/columns';
 import type { OrganizationRow } from '../db/tables/setup';
 
 export function toOrganization({ auditSeq: _seq, auditHash: _hash, ...row }: OrganizationRow): Organization {
@@ -17,4 +17,28 @@ export async function findOrganization(db: Db, id: string): Promise<Organization
   return toOrganization(
     await db.selectFrom('organizations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
   );
+}
+
+const toRow = (organization: Organization) => ({
+  ...organization,
+  requiredFields: toJson(organization.requiredFields),
+  customFields: toJson(organization.customFields),
+  deadlineDays: toJson(organization.deadlineDays),
+  fields: toJson(organization.fields),
+});
+
+export async function insertOrganization(db: Db, organization: Organization): Promise<void> {
+  await db
+    .insertInto('organizations')
+    .values({ ...toRow(organization), auditSeq: 0, auditHash: '' })
+    .execute();
+}
+
+export async function saveOrganization(db: Db, organization: Organization): Promise<void> {
+  const { id, ...row } = toRow(organization);
+  await db.updateTable('organizations').set(row).where('id', '=', id).execute();
+}
+
+export async function deleteUnusedOrganization(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('organizations').where('id', '=', id).where('auditSeq', '=', 0).execute();
 }

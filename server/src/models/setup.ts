@@ -1,5 +1,7 @@
-import type { Facility, Generator, Site, User, Vehicle, WasteType } from '@waste/core';
+import type { Facility, Generator, Page, Site, User, Vehicle, WasteType } from '@waste/core';
+import { sql } from 'kysely';
 import type { Db } from '../db/tables';
+import { fetchPage, mapPage, matching, type PageQuery } from './paging';
 
 export interface SetupRecords {
   generators: Generator;
@@ -48,4 +50,79 @@ export async function findSetupRecord<List extends SetupList>(
   id: string,
 ): Promise<SetupRecords[List] | undefined> {
   return (await findSetupRecords(db, list, orgId, [id])).get(id);
+}
+
+const SEARCHED: { [List in SetupList]: (keyof SetupRecords[List] & string)[] } = {
+  generators: ['legalName', 'taxId', 'registrationNo'],
+  sites: ['name', 'address', 'contactName'],
+  wasteTypes: ['code', 'name'],
+  vehicles: ['plate', 'permitNo'],
+  facilities: ['name', 'licenseNo', 'address'],
+  users: ['name', 'email', 'phone'],
+};
+
+/** Without case, accents or spaces, so that `sao` finds São and `150101` finds 15 01 01. */
+const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\p{M}\s]/gu, '')
+    .toLowerCase();
+
+function toRow<List extends SetupList>(list: List, record: SetupRecords[List]): Record<string, unknown> {
+  const row: Record<string, unknown> = { search: SEARCHED[list].map((key) => fold(String(record[key]))).join(' ') };
+  for (const [column, value] of Object.entries(record))
+    row[column] = BITS.has(column) ? Number(value) : JSON_TEXT.has(column) ? JSON.stringify(value) : value;
+  return row;
+}
+
+export type SetupFilters = Record<string, string | boolean | undefined>;
+
+/** `scope` holds what the caller is confined to, and `filters` what they asked for. */
+export async function findSetupPage<List extends SetupList>(
+  db: Db,
+  list: List,
+  scope: SetupFilters & { orgId: string },
+  { limit, cursor, q = '', ...filters }: PageQuery & { q?: string | undefined },
+): Promise<Page<SetupRecords[List]>> {
+  let query = matching(matching(db.selectFrom<SetupList>(list).selectAll(), list, scope), list, filters);
+  for (const word of q.split(/\s+/).map(fold).filter(Boolean))
+    query = query.where(sql<boolean>`search like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`);
+  return mapPage(await fetchPage(query, 'id', { limit, cursor }), toSetupRecord<List>);
+}
+
+export async function findAllSetupRecords<List extends SetupList>(db: Db, list: List, orgId: string) {
+  const rows = await db.selectFrom<SetupList>(list).selectAll().where('orgId', '=', orgId).orderBy('id').execute();
+  return rows.map(toSetupRecord<List>);
+}
+
+/** Both databases cap a statement's parameters. */
+const ROWS_PER_INSERT = 500;
+
+export async function insertSetupRecords<List extends SetupList>(
+  db: Db,
+  list: List,
+  records: SetupRecords[List][],
+): Promise<void> {
+  const hidden = list === 'users' ? { notificationsEnabled: 1 } : {};
+  for (let i = 0; i < records.length; i += ROWS_PER_INSERT) {
+    const rows = records.slice(i, i + ROWS_PER_INSERT).map((record) => ({ ...toRow(list, record), ...hidden }));
+    await db
+      .insertInto<SetupList>(list)
+      .values(rows as never)
+      .execute();
+  }
+}
+
+export async function saveSetupRecord<List extends SetupList>(db: Db, list: List, record: SetupRecords[List]) {
+  const { id: _id, orgId: _orgId, ...row } = toRow(list, record);
+  await db
+    .updateTable(list as SetupList)
+    .set(row as never)
+    .where('id', '=', record.id)
+    .where('orgId', '=', record.orgId)
+    .execute();
+}
+
+export async function deleteSetupRecord(db: Db, list: SetupList, orgId: string, id: string): Promise<void> {
+  await db.deleteFrom(list).where('id', '=', id).where('orgId', '=', orgId).execute();
 }

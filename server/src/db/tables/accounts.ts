@@ -1,1 +1,34 @@
-export type AccountTables = object;
+import type { UsageRecord } from '@waste/core';
+
+export type LinkKind = 'setup' | 'invite' | 'magic';
+
+/** A link that works once. The row is also the queue entry of the mail that carries it. */
+export interface LinkRow {
+  id: string;
+  kind: LinkKind;
+  userId: string | null;
+  tokenHash: string;
+  expiresAt: string;
+  /** Null once the mail has gone. */
+  mailDueAt: string | null;
+  mailAttempts: number;
+}
+
+export interface SessionRow {
+  id: string;
+  userId: string;
+  /** The turn of the newest refresh token that was used. Tokens of earlier turns are dead. */
+  turn: number;
+  /** When a magic link began it, until that has served to replace the password. */
+  magicLinkAt: string | null;
+  createdAt: string;
+  expiresAt: string;
+}
+
+export interface AccountTables {
+  links: LinkRow;
+  sessions: SessionRow;
+  /** Counts of failed sign-ins and of link requests. An id is a hash of what is counted. */
+  attempts: { id: string; count: number; expiresAt: string };
+  usage: UsageRecord & { userId: string };
+}

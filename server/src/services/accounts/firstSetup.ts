@@ -1,0 +1,73 @@
+import type { Organization, Tokens, User } from '@waste/core';
+import { v7 as newId } from 'uuid';
+import type { Call, Context } from '../../context';
+import { refuseErrors } from '../../errors';
+import { insertLinks } from '../../models/links';
+import { deleteUnusedOrganization, insertOrganization } from '../../models/organizations';
+import { insertSetupRecords } from '../../models/setup';
+import { hasAnyUser, updateAccount } from '../../models/users';
+import { profileErrors } from '../setup/checks';
+import { recordSetupChanges } from '../setupChanges';
+import { write } from '../write';
+import { checkLink, linkUrl, newLink, spendLink } from './links';
+import { hashPassword } from './passwords';
+import { beginSession } from './sessions';
+
+export const hasOrganization = ({ db }: Context): Promise<boolean> => hasAnyUser(db);
+
+/** A link that creates one organisation and its first admin. */
+export async function createSetupLink(context: Context): Promise<string> {
+  const link = newLink(context, 'setup', null);
+  await insertLinks(context.db, [link]);
+  return linkUrl(context, link);
+}
+
+export async function firstSetup({ context, name, body }: Call<'firstSetup'>): Promise<Tokens> {
+  const link = await checkLink(context, 'setup', body.token);
+  const stored = { version: 1, createdAt: context.clock().toISOString() };
+  const organization: Organization = {
+    id: newId(),
+    ...body.organization,
+    regulatoryProfile: body.organization.regulatoryProfile ?? 'generic',
+    requiredFields: [],
+    customFields: [],
+    deadlineDays: {},
+    depotLat: null,
+    depotLng: null,
+    logoPath: null,
+    fields: {},
+    ...stored,
+  };
+  refuseErrors(profileErrors(organization, 'organization', organization), 'organization.');
+
+  const { password, ...person } = body.admin;
+  const passwordHash = await hashPassword(password);
+  const admin: User = {
+    id: newId(),
+    orgId: organization.id,
+    role: 'admin',
+    ...person,
+    phone: '',
+    generatorId: null,
+    facilityId: null,
+    active: true,
+    invited: false,
+    archived: false,
+    ...stored,
+  };
+
+  // A write locks its organisation's row, so that row comes first.
+  await insertOrganization(context.db, organization);
+  try {
+    return await write({ context, name, caller: admin, id: organization.id, body: undefined }, async (tx) => {
+      await spendLink(tx.db, link);
+      await insertSetupRecords(tx.db, 'users', [admin]);
+      await updateAccount(tx.db, admin.id, { passwordHash });
+      await recordSetupChanges(tx, [organization], 'created');
+      return beginSession(context, tx.db, admin.id);
+    });
+  } catch (error) {
+    await deleteUnusedOrganization(context.db, organization.id);
+    throw error;
+  }
+}

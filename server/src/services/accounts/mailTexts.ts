@@ -1,0 +1,39 @@
+import type { Mail } from '../../gateways/mail';
+import type { DueMail } from '../../models/links';
+
+type Text = (organization: string) => { subject: string; lead: string; close: string };
+
+const ENGLISH: Record<'invite' | 'magic', Text> = {
+  invite: (organization) => ({
+    subject: `${organization} has invited you`,
+    lead: `${organization} has invited you to its waste collection service. Open this link to choose your password:`,
+    close: 'The link works once, for 7 days.',
+  }),
+  magic: (organization) => ({
+    subject: `Sign in to ${organization}`,
+    lead: `Open this link to sign in to ${organization}. You can then set a new password under Profile:`,
+    close: 'The link works once, for 15 minutes. If you did not ask for it, ignore this message.',
+  }),
+};
+
+const PORTUGUESE: typeof ENGLISH = {
+  invite: (organization) => ({
+    subject: `Convite de ${organization}`,
+    lead: `${organization} convidou você para o seu serviço de coleta de resíduos. Abra este link para escolher sua senha:`,
+    close: 'O link vale uma vez, por 7 dias.',
+  }),
+  magic: (organization) => ({
+    subject: `Entrar em ${organization}`,
+    lead: `Abra este link para entrar em ${organization}. Depois você pode definir uma nova senha em Perfil:`,
+    close: 'O link vale uma vez, por 15 minutos. Se você não o pediu, ignore esta mensagem.',
+  }),
+};
+
+const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+
+/** Plain text only, so that nothing typed into a name can become markup. */
+export function writeMail({ kind, email, name, organization, regulatoryProfile }: DueMail, url: string): Mail {
+  const texts = regulatoryProfile === 'brazil' ? PORTUGUESE : ENGLISH;
+  const { subject, lead, close } = texts[kind === 'magic' ? 'magic' : 'invite'](oneLine(organization));
+  return { to: email, subject, text: [`${oneLine(name)},`, lead, url, close].join('\n\n') };
+}

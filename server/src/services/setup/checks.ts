@@ -1,0 +1,52 @@
+import { fieldErrors, phrase, rulesFor, type FieldHolder, type FieldOwner, type RegulatorySettings } from '@waste/core';
+import { wrongState } from '../../errors';
+import { findSetupRecord, type SetupList } from '../../models/setup';
+import { findOpenBatches, findOpenRoutes } from '../../models/setupUse';
+import type { Tx } from '../write';
+
+export type Errors = Record<string, string>;
+
+/** What the regulation profile finds wrongly formed, by the value's path in the record. */
+export function profileErrors(settings: RegulatorySettings, owner: FieldOwner, record: FieldHolder): Errors {
+  return Object.fromEntries(
+    Object.entries(fieldErrors(rulesFor(settings), owner, record)).map(([key, message]) => [
+      Object.hasOwn(record, key) ? key : `fields.${key}`,
+      message,
+    ]),
+  );
+}
+
+/** 0,0 is what a blank or a failed reading turns into, and it lies in the ocean. */
+export function positionErrors({ lat, lng }: { lat: number | null; lng: number | null }, field = 'lat'): Errors {
+  return lat === 0 && lng === 0 ? { [field]: '0, 0 is not a real position' } : {};
+}
+
+/** Checks a reference to another list. One that has not changed may point at an archived record. */
+export async function choiceErrors(
+  tx: Tx,
+  list: SetupList,
+  field: string,
+  id: string | null,
+  previous: string | null | undefined,
+): Promise<Errors> {
+  if (id && id === previous) return {};
+  const chosen = id && (await findSetupRecord(tx.db, list, tx.org.id, id));
+  if (!chosen) return { [field]: 'Choose one from the list' };
+  return chosen.archived ? { [field]: 'This one is archived' } : {};
+}
+
+export async function openRouteNames({ db, org }: Tx, filters: Record<string, string> = {}): Promise<string> {
+  return (await findOpenRoutes(db, org.id, filters)).map(({ date, plate }) => `${date} (${plate})`).join('; ');
+}
+
+export async function refuseOpenRoutes(tx: Tx, filters: Record<string, string> = {}): Promise<void> {
+  const routes = await openRouteNames(tx, filters);
+  if (routes)
+    throw wrongState('open_work', phrase('Finish, change or cancel these routes first: {{routes}}', { routes }));
+}
+
+export async function refuseOpenBatches({ db, org }: Tx, filters: Record<string, string>): Promise<void> {
+  const open = await findOpenBatches(db, org.id, filters);
+  const pickups = open.map(({ site, wasteType }) => `${wasteType} (${site})`).join('; ');
+  if (pickups) throw wrongState('open_work', phrase('Finish or cancel these pickups first: {{pickups}}', { pickups }));
+}

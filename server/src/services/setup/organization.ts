@@ -1,0 +1,120 @@
+import { findProfile, phrase, rulesFor, setupLists, type Organization } from '@waste/core';
+import sharp from 'sharp';
+import type { Call, Reply } from '../../context';
+import { found, invalid, refuseErrors, wrongState } from '../../errors';
+import { findOrganization, saveOrganization } from '../../models/organizations';
+import { findOpenManifests } from '../../models/setupUse';
+import { recordSetupChanges } from '../setupChanges';
+import { announce, write, type Tx } from '../write';
+import { positionErrors, profileErrors, refuseOpenRoutes, type Errors } from './checks';
+import { changesTo, checkVersion } from './edits';
+
+export function getOrganization({ context, caller }: Call<'getOrganization'>): Reply<'getOrganization'> {
+  return findOrganization(context.db, caller.orgId);
+}
+
+async function save(tx: Tx, changes: Partial<Organization>): Promise<Organization> {
+  if (Object.keys(changes).length === 0) return tx.org;
+  tx.org = { ...tx.org, ...changes, version: tx.org.version + 1 };
+  await saveOrganization(tx.db, tx.org);
+  await recordSetupChanges(tx, [tx.org], 'edited');
+  announce(tx, 'organization', tx.org.id, [`org:${tx.org.id}`]);
+  return tx.org;
+}
+
+/** A phone may be collecting under the old rules, so they stay until that work is done. */
+async function refuseOpenWork(tx: Tx): Promise<void> {
+  await refuseOpenRoutes(tx);
+  const open = await findOpenManifests(tx.db, tx.org.id);
+  const manifests = open.map(({ number, date, generatorName }) => `${number ?? date} (${generatorName})`).join('; ');
+  if (manifests) throw wrongState('open_work', phrase('Close these manifests first: {{manifests}}', { manifests }));
+}
+
+/** A field of the organisation's own cannot take the name of a record's property. */
+const PROPERTIES = {
+  site: Object.keys(setupLists.sites.get.reply.shape),
+  wasteType: Object.keys(setupLists.wasteTypes.get.reply.shape),
+  manifest: ['fields'],
+};
+
+function settingErrors(organization: Organization): Errors {
+  const errors: Errors = {};
+  const profile = findProfile(organization.regulatoryProfile);
+  const known = new Set(profile.fields.map(({ owner, key }) => `${owner}.${key}`));
+  organization.customFields.forEach(({ owner, key }, i) => {
+    if (known.has(`${owner}.${key}`) || PROPERTIES[owner].includes(key) || key in Object.prototype)
+      errors[`customFields.${i}.key`] = 'There is already a field of this name';
+    known.add(`${owner}.${key}`);
+  });
+  organization.requiredFields.forEach(({ owner, key }, i) => {
+    if (!known.has(`${owner}.${key}`)) errors[`requiredFields.${i}.key`] = 'There is no such field';
+  });
+  for (const key of Object.keys(organization.deadlineDays)) {
+    if (!profile.deadlines.some((deadline) => deadline.key === key))
+      errors[`deadlineDays.${key}`] = 'The profile has no such deadline';
+  }
+  return errors;
+}
+
+/** The stored requirements and deadlines that still mean something under these settings. */
+function stillApplying(organization: Organization) {
+  const { fields, deadlines } = rulesFor(organization);
+  return {
+    requiredFields: organization.requiredFields.filter(({ owner, key }) =>
+      fields.some((field) => field.owner === owner && field.key === key),
+    ),
+    deadlineDays: Object.fromEntries(
+      Object.entries(organization.deadlineDays).filter(([key]) => deadlines.some((deadline) => deadline.key === key)),
+    ),
+  };
+}
+
+export function updateOrganization(call: Call<'updateOrganization'>): Reply<'updateOrganization'> {
+  return write(call, async (tx) => {
+    checkVersion(tx.org, call.body.version);
+    const kept = stillApplying({ ...tx.org, ...changesTo(tx.org, call.body) });
+    const changes = changesTo(tx.org, { ...kept, ...call.body });
+    const after = { ...tx.org, ...changes };
+    const { depotLat: lat, depotLng: lng } = after;
+    if (changes.regulatoryProfile) await refuseOpenWork(tx);
+    refuseErrors({
+      ...settingErrors(after),
+      ...profileErrors(after, 'organization', after),
+      ...positionErrors({ lat, lng }, 'depotLat'),
+      ...((lat === null) !== (lng === null) && { depotLat: 'Give both latitude and longitude, or neither' }),
+    });
+    return save(tx, changes);
+  });
+}
+
+const LOGO = { formats: ['png', 'jpeg', 'webp'], maxPixels: 40_000_000, side: 512 };
+
+/** Drawn afresh, so that only pixels are kept of what was sent. */
+async function toLogo(file: Buffer | undefined): Promise<Buffer> {
+  try {
+    const image = sharp(file, { limitInputPixels: LOGO.maxPixels });
+    if (LOGO.formats.includes((await image.metadata()).format))
+      return await image
+        .rotate()
+        .resize(LOGO.side, LOGO.side, { fit: 'inside', withoutEnlargement: true })
+        .png()
+        .toBuffer();
+  } catch {
+    // Refused below, like any other file that is no picture.
+  }
+  throw invalid({ logo: 'Choose a PNG, JPEG or WebP picture of up to 40 megapixels' });
+}
+
+export async function setLogo(call: Call<'setLogo'>): Reply<'setLogo'> {
+  if (!call.file) throw invalid({ logo: 'Choose a file' });
+  const logoPath = await call.context.files.put(await toLogo(call.file), 'png');
+  return write(call, (tx) => save(tx, changesTo(tx.org, { logoPath })));
+}
+
+export function removeLogo(call: Call<'removeLogo'>): Reply<'removeLogo'> {
+  return write(call, (tx) => save(tx, changesTo(tx.org, { logoPath: null })));
+}
+
+export async function readLogo({ context, caller }: Call<'getLogo'>): Promise<Buffer> {
+  return context.files.read(found((await findOrganization(context.db, caller.orgId)).logoPath));
+}
