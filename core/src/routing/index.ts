@@ -1,1 +1,3 @@
 export * from './planCheck';
+export * from './orderByDistance';
+export * from './shortestPath';

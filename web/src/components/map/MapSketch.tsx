@@ -1,0 +1,72 @@
+import { palettes } from '@waste/core';
+import { PIN_GLYPHS, pinColor, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const colors = palettes.light;
+const blue = colors.tones.underWay.solid;
+
+function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void }) {
+  const { x, y, radius, kind, label } = pin;
+  return (
+    <g transform={`translate(${x} ${y})`} onClick={() => onPress?.(pin.id)} cursor={onPress && 'pointer'}>
+      <title>{pin.title}</title>
+      <rect
+        x={-radius}
+        y={-radius}
+        width={2 * radius}
+        height={2 * radius}
+        rx={kind ? 8 : radius}
+        fill={pinColor(pin, colors)}
+        stroke={colors.card}
+        strokeWidth={radius > 5 ? 2.5 : 1.5}
+      />
+      {kind && <path d={PIN_GLYPHS[kind]} fill={colors.card} />}
+      {!kind && label && (
+        <text y={4} textAnchor="middle" fontSize={label.length > 2 ? 10 : 12} fontWeight={700} fill={colors.card}>
+          {label}
+        </text>
+      )}
+    </g>
+  );
+}
+
+/** The pins, the line and the position, to scale, on plain ground. */
+export function MapSketch(props: MapProps & { height: number }) {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const measure = useCallback((element: SVGSVGElement) => {
+    const observer = new ResizeObserver(([entry]) => setWidth(entry?.contentRect.width ?? 0));
+    observer.observe(element);
+    return () => observer.disconnect();
+  }, []);
+  const sketch = width > 0 ? sketchOf(props, width, props.height) : null;
+
+  return (
+    <svg
+      ref={measure}
+      role="img"
+      aria-label={t('Drawing of the places, north up')}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', background: colors.field }}
+    >
+      {sketch && (
+        <>
+          <path d={sketch.grid} stroke={colors.border} />
+          <g fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <path d={sketch.line} stroke={colors.card} strokeWidth={sketch.lineWidth * 2} />
+            <path d={sketch.line} stroke={colors.brand} strokeWidth={sketch.lineWidth} />
+            <path d={sketch.scale.path} stroke={colors.secondText} strokeWidth={1.5} />
+          </g>
+          <text x={sketch.scale.x} y={sketch.scale.y} fontSize={11} fontWeight={600} fill={colors.secondText}>
+            {sketch.scale.label}
+          </text>
+          {sketch.position && <circle {...sketch.position} r={22} fill={blue} opacity={0.18} />}
+          {sketch.pins.map((pin) => (
+            <Pin key={pin.id} pin={pin} onPress={props.onPinPress} />
+          ))}
+          {sketch.position && <circle {...sketch.position} r={7} fill={blue} stroke={colors.card} strokeWidth={2.5} />}
+        </>
+      )}
+    </svg>
+  );
+}
