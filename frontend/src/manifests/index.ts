@@ -1,1 +1,10 @@
-export {};
+export * from './action';
+export * from './conflicts';
+export * from './ink';
+export * from './loads';
+export * from './manifestList';
+export * from './manifestView';
+export * from './useReceiptForm';
+export { useWording, type FormInput } from './fields';
+export type { Mark } from './lineWords';
+export type { Fact as ManifestFact, ManifestLineView } from './manifestRows';

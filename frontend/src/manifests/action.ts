@@ -1,0 +1,51 @@
+import type { EndpointName } from '@waste/core';
+import { useForm, useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { showFieldErrors, useWrite, type Args } from '../api';
+import { useFormat } from '../format';
+import { resolverFor, type Checks, type FormInput } from './fields';
+
+/** A short form that ends in one write: void, sign, correct and so on. Each front end has one dialog that draws any. */
+export interface Action<Name extends EndpointName = EndpointName, Values extends FieldValues = FieldValues> {
+  endpoint: Name;
+  /** On the button that opens it. */
+  label: string;
+  title: string;
+  intro?: string;
+  confirmLabel: string;
+  doneMessage: string;
+  destructive?: boolean;
+  initial: Values;
+  inputs(values: Values): FormInput[];
+  read(values: Values, checks: Checks): Args<Name> | undefined;
+}
+
+/** Checks an action against its own endpoint and values, then forgets them, so that any can be the open one. */
+export const defineAction = <Name extends EndpointName, Values extends FieldValues>(action: Action<Name, Values>) =>
+  action as Action;
+
+export function useAction(action: Action, onDone: (message: string) => void) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const write = useWrite(action.endpoint);
+  const form = useForm({ defaultValues: action.initial, resolver: resolverFor(action.read) });
+  const inputs = action.inputs(useWatch({ control: form.control }));
+  const { failure } = write;
+
+  const submit = form.handleSubmit(async (args) => {
+    const outcome = await write.run(args);
+    if (outcome.status === 'failed') showFieldErrors(form, outcome.failure);
+    else
+      onDone(outcome.status === 'saved' ? action.doneMessage : t('Saved on this phone. It will be sent when it can.'));
+  });
+
+  const shownBesideInput = inputs.some(({ name }) => failure?.fields?.[name]);
+  return {
+    form,
+    inputs,
+    submit,
+    isSaving: write.isSaving,
+    isDirty: form.formState.isDirty,
+    problem: failure && !shownBesideInput ? format.failure(failure) : undefined,
+  };
+}

@@ -1,0 +1,29 @@
+import type { Batch, Tone, Unit, Variance } from '@waste/core';
+import type { Wording } from './fields';
+
+/** A short tinted label. */
+export interface Mark {
+  label: string;
+  tone: Tone;
+}
+
+export const wasteTitle = (code: string, name: string) => (code ? `${code} ${name}` : name);
+
+export const batchTitle = (batch: Batch) => wasteTitle(batch.wasteCode, batch.wasteName);
+
+export const batchOrigin = (batch: Batch) => `${batch.generatorName} · ${batch.siteName}`;
+
+export function varianceMark({ comparable, flagged, percent }: Variance, { t, format }: Wording): Mark {
+  if (!comparable || percent === null) return { label: t('Not comparable'), tone: 'neutral' };
+  const signed = `${Number(percent) > 0 ? '+' : ''}${format.number(percent)}%`;
+  if (flagged) return { label: t('Variance {{percent}}', { percent: signed }), tone: 'waiting' };
+  return {
+    label: Number(percent) === 0 ? t('No variance') : t('{{percent}}, within tolerance', { percent: signed }),
+    tone: 'done',
+  };
+}
+
+export function rejectionMark(accepted: string, rejected: string, unit: Unit, { t, format }: Wording): Mark {
+  const quantities = { accepted: format.quantity(accepted, unit), rejected: format.quantity(rejected, unit) };
+  return { label: t('{{accepted}} accepted, {{rejected}} rejected', quantities), tone: 'refused' };
+}

@@ -1,0 +1,42 @@
+import { MANIFEST_STATUSES, manifestFilters, STATUS_LABELS, type Manifest, type Option } from '@waste/core';
+import type { Args } from '../api';
+import type { Wording } from './fields';
+import type { Mark } from './lineWords';
+
+export const manifestName = ({ number }: Pick<Manifest, 'number'>, { t }: Wording) => number ?? t('Number pending');
+
+export function manifestMarks(manifest: Manifest, { t }: Wording): Mark[] {
+  const count = manifest.missingFields.length;
+  const marks: [boolean, string, Mark['tone']][] = [
+    [manifest.overdue !== null, t('Overdue'), 'refused'],
+    [count > 0, t('{{count}} missing fields', { count, defaultValue_one: '{{count}} missing field' }), 'waiting'],
+    [manifest.varianceFlag, t('Variance'), 'waiting'],
+    [manifest.discrepancyFlag, t('Legal discrepancy'), 'refused'],
+    [manifest.hazardous, t('Hazardous'), 'refused'],
+  ];
+  return marks.filter(([applies]) => applies).map(([, label, tone]) => ({ label, tone }));
+}
+
+export const manifestStatusOptions = ({ t }: Wording): Option[] =>
+  MANIFEST_STATUSES.map((value) => ({ value, label: t(STATUS_LABELS[value]) }));
+
+export const attentionOptions = ({ t }: Wording): Option[] => [
+  { value: 'overdue', label: t('Overdue') },
+  { value: 'missing', label: t('Missing fields') },
+  { value: 'variance', label: t('Variance') },
+  { value: 'correction', label: t('Correction to decide') },
+];
+
+export type ManifestFilterName = keyof typeof manifestFilters.shape;
+export type ManifestFilterValues = Partial<Record<ManifestFilterName, string>>;
+
+/** Keeps the filters that are set and well formed, so that a half-typed date or an edited address breaks nothing. */
+export function manifestQuery(filters: ManifestFilterValues): Args<'getRegister'> {
+  const usable = Object.entries(manifestFilters.shape).flatMap(([name, schema]) => {
+    const value = filters[name as ManifestFilterName]?.trim();
+    return value && schema.safeParse(value).success ? [[name, value]] : [];
+  });
+  return Object.fromEntries(usable);
+}
+
+export const manifestFileName = ({ number, id }: Manifest, ending: string) => `${number ?? `draft-${id}`}${ending}`;

@@ -1,0 +1,215 @@
+import {
+  documentKind,
+  isFinal,
+  rulesFor,
+  SIGNER_LABELS,
+  SIGNER_ROLES,
+  type Correction,
+  type FieldHolder,
+  type FieldOwner,
+  type ManifestDetail,
+  type MissingField,
+  type setupLists,
+} from '@waste/core';
+import { useMemo } from 'react';
+import { useSession } from '../session';
+import type { Action } from './action';
+import { correctionChange } from './corrections';
+import { useWording } from './fields';
+import type { Mark } from './lineWords';
+import { decideActions, fillAction, lineTitle, signAction, voidAction, type ManifestSetting } from './manifestActions';
+import { manifestMarks, manifestName } from './manifestList';
+import { manifestLineView, regulatedFacts, type Fact } from './manifestRows';
+
+/** Where an admin fills a missing field. */
+export type FillPlace =
+  | { kind: 'organization' }
+  | { kind: 'setup'; list: keyof typeof setupLists; id: string }
+  | { kind: 'here'; action: Action };
+
+const SETUP_LIST_OF = {
+  generator: 'generators',
+  site: 'sites',
+  wasteType: 'wasteTypes',
+  vehicle: 'vehicles',
+  facility: 'facilities',
+} as const;
+
+function fillPlace({ owner, ownerId }: MissingField, setting: ManifestSetting): FillPlace | undefined {
+  if (setting.me.role !== 'admin') return undefined;
+  if (owner === 'organization') return { kind: 'organization' };
+  if (owner !== 'line' && owner !== 'manifest') return { kind: 'setup', list: SETUP_LIST_OF[owner], id: ownerId };
+  const action = fillAction(
+    setting,
+    setting.manifest.lines.find((line) => owner === 'line' && line.batchId === ownerId),
+  );
+  return action && { kind: 'here', action };
+}
+
+function parties(setting: ManifestSetting) {
+  const { manifest, t } = setting;
+  const { organization, generator, vehicle, facility } = manifest;
+  const party = (title: string, name: string, owner: FieldOwner, record: FieldHolder & { id: string }) => ({
+    key: `${owner}/${record.id}`,
+    title,
+    name,
+    // The heading already gives the name.
+    facts: regulatedFacts(owner, record.id, record, setting).filter((fact) => fact.value !== name || fact.note),
+  });
+  const sites = new Map(manifest.lines.map(({ site }) => [site.id, site]));
+  const carrier = party(t('Transporter'), organization.name, 'organization', organization);
+  carrier.facts.push(...regulatedFacts('vehicle', vehicle.id, vehicle, setting), {
+    label: t('Driver'),
+    value: manifest.driverName,
+  });
+  return [
+    party(t('Generator'), generator.legalName, 'generator', generator),
+    ...[...sites.values()].map((site) => party(t('Site'), site.name, 'site', site)),
+    carrier,
+    party(t('Facility'), facility.name, 'facility', facility),
+  ];
+}
+
+function signers(setting: ManifestSetting) {
+  const { manifest, t, format } = setting;
+  return SIGNER_ROLES.map((role) => ({
+    role,
+    title: t(SIGNER_LABELS[role]),
+    signatures: manifest.signatures
+      .filter((signature) => signature.role === role)
+      .map(({ id, signerName, svgPath, signedAt, declaration, batchIds }) => ({
+        id,
+        signerName,
+        svgPath,
+        label: t('Signature of {{name}}', { name: signerName }),
+        signedAt: format.dateTime(signedAt),
+        declaration: t(declaration),
+        /** Empty when it covers the whole manifest. */
+        covers: manifest.lines.every((line) => batchIds.includes(line.batchId))
+          ? []
+          : manifest.lines
+              .filter((line) => batchIds.includes(line.batchId))
+              .map((line) => `${lineTitle(line)} · ${line.site.name}`),
+      })),
+    awaited:
+      manifest.awaitedSigners.includes(role) && (isFinal(manifest.status) ? t('Not signed') : t('Still to sign')),
+  }));
+}
+
+function correctionView(correction: Correction, setting: ManifestSetting) {
+  const { manifest, t, format } = setting;
+  const line = manifest.lines.find(({ batchId }) => batchId === correction.batchId);
+  if (!line) return [];
+  const { id, status, reason, authorName, createdAt, deciderName, decidedAt } = correction;
+  const marks: Record<Correction['status'], Mark> = {
+    pending: { label: t('Awaiting decision'), tone: 'waiting' },
+    accepted: { label: t('Accepted'), tone: 'done' },
+    declined: { label: t('Declined'), tone: 'neutral' },
+  };
+  return {
+    id,
+    line: lineTitle(line),
+    change: correctionChange(correction, line, setting),
+    reason,
+    mark: marks[status],
+    history: [
+      t('Raised by {{name}}, {{time}}', { name: authorName, time: format.dateTime(createdAt) }),
+      decidedAt && t('Decided by {{name}}, {{time}}', { name: deciderName, time: format.dateTime(decidedAt) }),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    actions: decideActions(correction, line, setting),
+  };
+}
+
+/** Something that the reader should know before the rest, perhaps with a link to another manifest. */
+export interface ManifestNotice {
+  tone: Mark['tone'];
+  text: string;
+  link?: { label: string; manifestId: string };
+}
+
+function notices({ manifest, rules, t, format }: ManifestSetting): ManifestNotice[] {
+  const { voided, replacedById, replacesId, awaitedLines, overdue } = manifest;
+  const all: (ManifestNotice | false | null | '')[] = [
+    voided && {
+      tone: 'refused',
+      text: t('Voided by {{name}}, {{time}}: {{reason}}', {
+        name: voided.actorName,
+        time: format.dateTime(voided.at),
+        reason: voided.reason,
+      }),
+      link: replacedById ? { label: t('Open the replacement'), manifestId: replacedById } : undefined,
+    },
+    replacesId && {
+      tone: 'neutral',
+      text: t('This manifest replaces one that was voided.'),
+      link: { label: t('Open the voided manifest'), manifestId: replacesId },
+    },
+    overdue && {
+      tone: 'refused',
+      text: t('{{deadline}} after {{days}} days.', { deadline: t(overdue.label), days: overdue.days }),
+    },
+    awaitedLines > 0 && {
+      tone: 'waiting',
+      text: t("{{count}} collections have not arrived from the driver's phone yet.", {
+        count: awaitedLines,
+        defaultValue_one: "{{count}} collection has not arrived from the driver's phone yet.",
+      }),
+    },
+    manifest.discrepancyFlag && {
+      tone: 'refused',
+      text: t('The difference at receipt is a discrepancy under the rules of {{profile}}.', { profile: t(rules.name) }),
+    },
+  ];
+  return all.flatMap((notice) => notice || []);
+}
+
+const EXPORT_LABELS = { 'epa-emanifest': 'EPA e-Manifest JSON', 'defra-receipt': 'Defra receipt JSON' };
+
+export function manifestView(setting: ManifestSetting) {
+  const { manifest, rules, me, t, format } = setting;
+  const { title, notice } = documentKind(rules, manifest.hazardous);
+  const dates: Fact[] = [
+    { label: t('Opened'), at: manifest.issuedAt ? null : manifest.createdAt },
+    { label: t('Issued'), at: manifest.issuedAt },
+    { label: t('Closed'), at: manifest.closedAt },
+  ].flatMap(({ label, at }) => (at ? { label, value: format.dateTime(at) } : []));
+  const { exportFormat } = rules;
+  return {
+    name: manifestName(manifest, setting),
+    title: t(title),
+    notice: t(notice),
+    marks: manifestMarks(manifest, setting),
+    notices: notices(setting),
+    facts: [...dates, ...regulatedFacts('manifest', manifest.id, manifest, setting)],
+    missing: manifest.missingFields.map((field) => ({
+      key: `${field.owner}/${field.ownerId}/${field.field}`,
+      label: `${t(field.label)} · ${field.ownerName}`,
+      place: fillPlace(field, setting),
+    })),
+    missingIntro:
+      manifest.status === 'draft'
+        ? t('This manifest cannot be issued or closed until an admin fills these fields.')
+        : t('This manifest cannot be closed until an admin fills these fields.'),
+    parties: parties(setting),
+    lines: manifest.lines.map((line) => manifestLineView(line, setting)),
+    signers: signers(setting),
+    corrections: manifest.corrections.flatMap((correction) => correctionView(correction, setting)),
+    signActions: manifest.canSignAs.map((role) => signAction(role, setting)),
+    amendActions: [fillAction(setting), voidAction(setting)].filter((action) => action !== undefined),
+    regulatorExport:
+      exportFormat && me.role !== 'driver' ? { format: exportFormat, label: t(EXPORT_LABELS[exportFormat]) } : null,
+  };
+}
+
+export type ManifestView = ReturnType<typeof manifestView>;
+
+export function useManifestView(manifest: ManifestDetail): ManifestView {
+  const wording = useWording();
+  const { me } = useSession();
+  return useMemo(
+    () => manifestView({ ...wording, manifest, me, rules: rulesFor(manifest.organization, manifest.profileVersion) }),
+    [wording, manifest, me],
+  );
+}

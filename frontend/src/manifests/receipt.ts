@@ -1,0 +1,216 @@
+import {
+  allocate,
+  capacityUse,
+  compareQuantities,
+  fieldErrors,
+  fieldsOf,
+  hasArrived,
+  isRequired,
+  reason,
+  requiredText,
+  signatureInput,
+  subtract,
+  toKg,
+  typedQuantity,
+  variance,
+  type Amount,
+  type FieldRule,
+  type Load,
+  type LoadLine,
+  type Profile,
+  type ReceiptLine,
+  type SignatureInput,
+  type Unit,
+  type Variance,
+} from '@waste/core';
+import type { Args } from '../api';
+import type { Checks } from './fields';
+import { readTreatment, type TreatmentValues } from './treatment';
+
+export const TREAT_LATER = 'later';
+
+export interface ReceiptLineValues extends TreatmentValues {
+  included: boolean;
+  qtyReceived: string;
+  unit: Unit;
+  /** Stands in for a collected weight that the server does not have, when one figure is split. */
+  shareKg: string;
+  rejection: 'none' | 'part' | 'whole';
+  qtyRejected: string;
+  rejectReason: string;
+  fields: Record<string, string>;
+}
+
+export interface ReceiptValues {
+  weighing: 'batches' | 'net' | 'grossAndTare';
+  weighbridge: { ticketNo: string; netKg: string; grossKg: string; tareKg: string };
+  /** By batch id, so that a line which arrives or leaves meanwhile disturbs no other. */
+  lines: Record<string, ReceiptLineValues>;
+  /** The weight above capacity that the operator stood by. Another weight is queried again. */
+  confirmedKg: string;
+  signature: SignatureInput;
+}
+
+/** What follows from one line's inputs, as far as they can be read yet. */
+export interface LineReading {
+  line: LoadLine;
+  received?: Amount;
+  /** Null while either weight is unknown. */
+  variance: Variance | null;
+  qtyAccepted?: string;
+  qtyRejected?: string;
+}
+
+export const awaitingReceipt = (load: Load) => load.lines.filter((line) => !hasArrived(line.status));
+
+export const facilityFields = (rules: Profile): FieldRule[] =>
+  fieldsOf(rules, 'line').filter((field) => field.enteredBy === 'disposal');
+
+export function collectedAmount({ qtyCollected, unit, densityKgPerM3 }: LoadLine): Amount | null {
+  return qtyCollected === null ? null : { qty: qtyCollected, unit, densityKgPerM3 };
+}
+
+export function collectedKg(line: LoadLine): string | null {
+  const amount = collectedAmount(line);
+  return amount && toKg(amount);
+}
+
+export function blankLine(line: LoadLine, rules: Profile, included = true): ReceiptLineValues {
+  return {
+    included,
+    qtyReceived: '',
+    unit: line.unit,
+    shareKg: '',
+    treatment: TREAT_LATER,
+    treatmentCode: '',
+    treatmentNote: '',
+    rejection: 'none',
+    qtyRejected: '',
+    rejectReason: '',
+    fields: Object.fromEntries(facilityFields(rules).map((field) => [field.key, ''])),
+  };
+}
+
+export function blankReceipt(load: Load, rules: Profile, signerName: string): ReceiptValues {
+  return {
+    weighing: 'batches',
+    weighbridge: { ticketNo: '', netKg: '', grossKg: '', tareKg: '' },
+    lines: Object.fromEntries(awaitingReceipt(load).map((line) => [line.id, blankLine(line, rules)])),
+    confirmedKg: '',
+    signature: { signerName, svgPath: '' },
+  };
+}
+
+interface Entry {
+  line: LoadLine;
+  values: ReceiptLineValues;
+  checks: Checks;
+}
+
+function readWeighbridge({ weighing, weighbridge }: ReceiptValues, checks: Checks) {
+  const ticketNo = checks.parse('ticketNo', requiredText(60), weighbridge.ticketNo) ?? '';
+  const weight = (name: 'netKg' | 'grossKg' | 'tareKg') => checks.parse(name, typedQuantity, weighbridge[name]);
+  if (weighing === 'net') {
+    const netKg = weight('netKg');
+    return netKg ? { ticketNo, netKg } : undefined;
+  }
+  const [grossKg, tareKg] = [weight('grossKg'), weight('tareKg')];
+  if (!grossKg || !tareKg) return undefined;
+  if (compareQuantities(grossKg, tareKg) > 0) return { ticketNo, netKg: subtract(grossKg, tareKg), grossKg, tareKg };
+  checks.fail('tareKg', 'The tare must be less than the gross weight');
+  return undefined;
+}
+
+function splitFigure(netKg: string | undefined, entries: Entry[], checks: Checks): (Amount | undefined)[] {
+  const shares = entries.map(({ line, values, checks: ofLine }) =>
+    entries.length === 1 ? '1' : (collectedKg(line) ?? ofLine.parse('shareKg', typedQuantity, values.shareKg)),
+  );
+  if (!netKg || !shares.every((share) => share !== undefined) || shares.every((share) => share === '0')) return [];
+  const parts = allocate(netKg, shares);
+  if (!parts.includes('0')) return parts.map((qty) => ({ qty, unit: 'kg' }));
+  checks.fail('weighing', 'This figure leaves a batch with no weight. Weigh each batch instead');
+  return [];
+}
+
+function weighedAlone({ line, values, checks }: Entry): Amount | undefined {
+  const qty = checks.parse('qtyReceived', typedQuantity, values.qtyReceived);
+  return qty ? { qty, unit: values.unit, densityKgPerM3: line.densityKgPerM3 } : undefined;
+}
+
+function readRejection({ values, checks }: Entry, received?: string) {
+  if (values.rejection === 'none') return {};
+  const rejectReason = checks.parse('rejectReason', reason, values.rejectReason);
+  if (values.rejection === 'whole') return { qtyRejected: received, rejectReason };
+  const qtyRejected = checks.parse('qtyRejected', typedQuantity, values.qtyRejected);
+  if (!qtyRejected || !received || compareQuantities(qtyRejected, received) < 0) return { qtyRejected, rejectReason };
+  checks.fail('qtyRejected', 'Enter less than was received, or reject all of it');
+  return {};
+}
+
+function readFacilityFields({ line, values, checks }: Entry, rules: Profile): Record<string, string> {
+  const errors = fieldErrors(rules, 'line', values);
+  const filled: Record<string, string> = {};
+  for (const field of facilityFields(rules)) {
+    const value = values.fields[field.key]?.trim();
+    const lacking = !value && isRequired(field, { stage: 'close', hazardous: line.hazardous });
+    const problem = lacking ? 'This is required' : errors[field.key];
+    if (problem) checks.fail(`fields.${field.key}`, problem);
+    if (value) filled[field.key] = value;
+  }
+  return filled;
+}
+
+function readLine(entry: Entry, received: Amount | undefined, rules: Profile) {
+  const { line, values, checks } = entry;
+  const rejection = readRejection(entry, received?.qty);
+  const treated = values.rejection !== 'whole' && values.treatment !== TREAT_LATER;
+  const rest = {
+    ...rejection,
+    ...(treated && readTreatment(values, rules, checks)),
+    fields: readFacilityFields(entry, rules),
+  };
+  const collected = collectedAmount(line);
+  const reading: LineReading = {
+    line,
+    received,
+    variance: collected && received ? variance(collected, received) : null,
+    qtyRejected: rejection.qtyRejected,
+    qtyAccepted: received && rejection.qtyRejected && subtract(received.qty, rejection.qtyRejected),
+  };
+  const request: ReceiptLine | undefined = received && {
+    batchId: line.id,
+    qtyReceived: received.qty,
+    unit: received.unit,
+    ...rest,
+  };
+  return { reading, request };
+}
+
+/** Reads the form as it stands: what to show while typing, what is wrong, and the request once nothing is. */
+export function readReceipt(values: ReceiptValues, load: Load, rules: Profile, checks: Checks) {
+  const entries = awaitingReceipt(load).flatMap((line): Entry[] => {
+    const ofLine = values.lines[line.id];
+    return ofLine?.included ? [{ line, values: ofLine, checks: checks.under(`lines.${line.id}`) }] : [];
+  });
+  if (entries.length === 0) checks.fail('weighing', 'Choose at least one batch to receive');
+
+  const oneFigure = values.weighing !== 'batches';
+  const weighbridge = oneFigure ? readWeighbridge(values, checks.under('weighbridge')) : undefined;
+  const amounts = oneFigure ? splitFigure(weighbridge?.netKg, entries, checks) : entries.map(weighedAlone);
+  const lines = entries.map((entry, i) => readLine(entry, amounts[i], rules));
+
+  const capacity = capacityUse(
+    weighbridge ? [{ qty: weighbridge.netKg, unit: 'kg' }] : amounts.filter((amount) => amount !== undefined),
+    load.capacityKg,
+  );
+  if (capacity.over && values.confirmedKg !== capacity.total.kg)
+    checks.fail('confirmedKg', 'Check the weight, or confirm that it is right');
+
+  const signature = checks.parse('signature', signatureInput, values.signature);
+  const requests = lines.map((line) => line.request);
+  const request =
+    signature && requests.every((line) => line !== undefined)
+      ? ({ id: load.id, signature, lines: requests, weighbridge } satisfies Args<'receiveLoad'>)
+      : undefined;
+  return { readings: lines.map((line) => line.reading), capacity, request };
+}

@@ -1,0 +1,144 @@
+import { documentKind, isRequired, TREATMENT_LABELS, type LoadLine, type Profile } from '@waste/core';
+import { signatureInputs, type FormInput, type Wording } from './fields';
+import { batchOrigin, batchTitle, rejectionMark, varianceMark, type Mark } from './lineWords';
+import {
+  collectedKg,
+  facilityFields,
+  TREAT_LATER,
+  type LineReading,
+  type ReceiptLineValues,
+  type ReceiptValues,
+} from './receipt';
+import { treatmentDetailInputs, treatmentOptions } from './treatment';
+
+export function weighingInputs({ weighing }: ReceiptValues, { t }: Wording) {
+  const weight = (name: string, label: string): FormInput => ({
+    kind: 'quantity',
+    name: `weighbridge.${name}`,
+    label,
+    unit: 'kg',
+  });
+  const ticket: FormInput = { kind: 'text', name: 'weighbridge.ticketNo', label: t('Ticket number') };
+  const method: FormInput = {
+    kind: 'segments',
+    name: 'weighing',
+    label: t('Weighing'),
+    options: [
+      { value: 'batches', label: t('Each batch') },
+      { value: 'net', label: t('Net figure') },
+      { value: 'grossAndTare', label: t('Gross and tare') },
+    ],
+  };
+  const figures = {
+    batches: [],
+    net: [weight('netKg', t('Net weight')), ticket],
+    grossAndTare: [weight('grossKg', t('Gross weight')), weight('tareKg', t('Tare')), ticket],
+  };
+  return { method, figures: figures[weighing] };
+}
+
+interface LineSetting {
+  rules: Profile;
+  oneFigure: boolean;
+  /** The figure is split over more than this line. */
+  shared: boolean;
+  wording: Wording;
+}
+
+function lineInputs(line: LoadLine, values: ReceiptLineValues, { rules, oneFigure, shared, wording }: LineSetting) {
+  const { t } = wording;
+  const inputs: FormInput[] = [];
+  const unit = oneFigure ? 'kg' : values.unit;
+  if (!oneFigure) {
+    const unitName = `lines.${line.id}.unit`;
+    inputs.push({ kind: 'quantity', name: 'qtyReceived', label: t('Received quantity'), unit, unitName });
+  } else if (shared && collectedKg(line) === null) {
+    const hint = t("From the driver's copy. It only decides this batch's share.");
+    inputs.push({ kind: 'quantity', name: 'shareKg', label: t('Collected weight'), unit, hint });
+  }
+  if (values.rejection !== 'whole') {
+    const options = [...treatmentOptions(t), { value: TREAT_LATER, label: t('Record later') }];
+    inputs.push({ kind: 'select', name: 'treatment', label: t('Treatment'), options });
+    inputs.push(...treatmentDetailInputs(values.treatment, rules, t));
+  }
+  for (const rule of facilityFields(rules)) {
+    const required = isRequired(rule, { stage: 'close', hazardous: line.hazardous });
+    inputs.push({ kind: 'rule', name: `fields.${rule.key}`, label: t(rule.label), rule, required });
+  }
+  inputs.push({
+    kind: 'segments',
+    name: 'rejection',
+    label: t('Acceptance'),
+    options: [
+      { value: 'none', label: t('Accept all') },
+      { value: 'part', label: t('Reject part') },
+      { value: 'whole', label: t('Reject all') },
+    ],
+  });
+  if (values.rejection === 'part')
+    inputs.push({ kind: 'quantity', name: 'qtyRejected', label: t('Rejected quantity'), unit });
+  if (values.rejection !== 'none')
+    inputs.push({ kind: 'text', name: 'rejectReason', label: t('Reason for rejecting') });
+  return inputs.map((input) => ({ ...input, name: `lines.${line.id}.${input.name}` }));
+}
+
+function lineMarks(reading: LineReading | undefined, { oneFigure, wording }: LineSetting): Mark[] {
+  if (!reading?.received) return [];
+  const { received, variance, qtyAccepted, qtyRejected } = reading;
+  const quantity = wording.format.quantity(received.qty, received.unit);
+  const marks: Mark[] = [];
+  if (oneFigure) marks.push({ label: wording.t('{{quantity}} allocated', { quantity }), tone: 'underWay' });
+  if (variance) marks.push(varianceMark(variance, wording));
+  if (qtyAccepted && qtyRejected) marks.push(rejectionMark(qtyAccepted, qtyRejected, received.unit, wording));
+  return marks;
+}
+
+export function collectedWords({ qtyCollected, unit }: LoadLine, { t, format }: Wording): string {
+  return qtyCollected === null
+    ? t("The driver's record has not arrived yet")
+    : t('{{quantity}} collected', { quantity: format.quantity(qtyCollected, unit) });
+}
+
+export function receiptLineView(
+  line: LoadLine,
+  values: ReceiptLineValues,
+  reading: LineReading | undefined,
+  setting: LineSetting,
+) {
+  return {
+    line,
+    title: batchTitle(line),
+    origin: batchOrigin(line),
+    collected: collectedWords(line, setting.wording),
+    included: values.included,
+    inputs: values.included ? lineInputs(line, values, setting) : [],
+    marks: lineMarks(reading, setting),
+  };
+}
+
+/** One signature covers the load, so the pad lists every batch and each declaration that applies. */
+export function receiverSignatureInputs(
+  readings: LineReading[],
+  values: ReceiptValues,
+  rules: Profile,
+  wording: Wording,
+): FormInput[] {
+  const { t, format } = wording;
+  const declarations = new Set(
+    readings.map(({ line }) => t(documentKind(rules, line.hazardous).declarations.receiver)),
+  );
+  const covers = readings.map(({ line, received, qtyAccepted, qtyRejected }) => {
+    const { treatment = '', rejection } = values.lines[line.id] ?? {};
+    const method = Object.entries(TREATMENT_LABELS).find(([key]) => key === treatment)?.[1];
+    return [
+      batchTitle(line),
+      line.generatorName,
+      received && format.quantity(received.qty, received.unit),
+      received && qtyAccepted && qtyRejected && rejectionMark(qtyAccepted, qtyRejected, received.unit, wording).label,
+      method && rejection !== 'whole' && t(method),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  });
+  return signatureInputs(t("Receiver's signature"), [...declarations].join('\n'), covers, t);
+}

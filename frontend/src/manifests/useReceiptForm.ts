@@ -1,0 +1,106 @@
+import type { Load } from '@waste/core';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { showFieldErrors, useWrite, type Failure } from '../api';
+import { useRules, useSession } from '../session';
+import { createChecks, resolverFor, useWording } from './fields';
+import { awaitingReceipt, blankLine, blankReceipt, readReceipt, TREAT_LATER, type ReceiptValues } from './receipt';
+import { receiptLineView, receiverSignatureInputs, weighingInputs } from './receiptView';
+
+/** The server names a line by its place in the request; the form, by its batch. */
+function byBatch(failure: Failure, lines: { batchId: string }[]): Failure {
+  const fields = Object.entries(failure.fields ?? {}).map(([path, message]) => [
+    path.replace(/^lines\.(\d+)/, (_, place: string) => `lines.${lines[Number(place)]?.batchId}`),
+    message,
+  ]);
+  return { ...failure, fields: Object.fromEntries(fields) };
+}
+
+/** The operator's receipt of a load. `load` may change while it is open; what was typed stays. */
+export function useReceiptForm(load: Load, onDone: (message: string) => void) {
+  const wording = useWording();
+  const { t, format } = wording;
+  const rules = useRules();
+  const { me } = useSession();
+  const write = useWrite('receiveLoad');
+  const form = useForm({
+    defaultValues: blankReceipt(load, rules, me.name),
+    resolver: resolverFor((values: ReceiptValues, checks) => readReceipt(values, load, rules, checks).request),
+  });
+  const { control, getValues, setValue, trigger, formState } = form;
+  const values = useWatch({ control, compute: (now: ReceiptValues) => now });
+
+  useEffect(() => {
+    const { lines, signature } = getValues();
+    // A batch that turns up after signing was not signed for, so it starts unticked.
+    for (const line of awaitingReceipt(load).filter(({ id }) => !lines[id]))
+      setValue(`lines.${line.id}`, blankLine(line, rules, signature.svgPath === ''));
+  }, [load, rules, getValues, setValue]);
+
+  // One input can mend another's error, as a gross weight does the tare's.
+  useEffect(() => {
+    if (formState.isSubmitted)
+      return form.subscribe({ formState: { values: true }, callback: ({ name }) => void (name && trigger()) });
+    return undefined;
+  }, [form, formState.isSubmitted, trigger]);
+
+  const submit = form.handleSubmit(async (request) => {
+    const outcome = await write.run(request);
+    if (outcome.status === 'failed') showFieldErrors(form, byBatch(outcome.failure, request.lines));
+    else
+      onDone(outcome.status === 'saved' ? t('Receipt saved') : t('Saved on this phone. It will be sent when it can.'));
+  });
+
+  const { readings, capacity } = readReceipt(values, load, rules, createChecks());
+  const setting = { rules, wording, oneFigure: values.weighing !== 'batches', shared: readings.length > 1 };
+  const edited = { shouldDirty: true };
+
+  function treatAllLike(batchId: string) {
+    for (const { line } of readings)
+      for (const key of ['treatment', 'treatmentCode', 'treatmentNote'] as const)
+        setValue(`lines.${line.id}.${key}`, getValues(`lines.${batchId}.${key}`), edited);
+  }
+
+  const lines = awaitingReceipt(load).flatMap((line) => {
+    const own = values.lines[line.id];
+    if (!own) return [];
+    const reading = readings.find((one) => one.line.id === line.id);
+    const canLead = own.included && own.rejection !== 'whole' && own.treatment !== TREAT_LATER;
+    const othersDiffer = readings.some((other) => {
+      const theirs = values.lines[other.line.id];
+      return theirs?.treatment !== own.treatment || theirs.treatmentCode !== own.treatmentCode;
+    });
+    return {
+      ...receiptLineView(line, own, reading, setting),
+      toggle: () => setValue(`lines.${line.id}.included`, !own.included, edited),
+      treatAllAlike: canLead && othersDiffer ? () => treatAllLike(line.id) : undefined,
+    };
+  });
+
+  const confirmed = values.confirmedKg === capacity.total.kg;
+  const unconfirmed = formState.errors.confirmedKg?.message;
+  const hasErrors = Object.keys(formState.errors).length > 0;
+  return {
+    form,
+    weighing: weighingInputs(values, wording),
+    lines,
+    total: format.total(capacity.total),
+    overCapacity: capacity.over && {
+      message: t('{{weight}} is more than this vehicle can carry ({{capacity}}).', {
+        weight: format.quantity(capacity.total.kg, 'kg'),
+        capacity: format.quantity(load.capacityKg, 'kg'),
+      }),
+      confirmed,
+      error: unconfirmed && t(unconfirmed),
+      toggle: () => setValue('confirmedKg', confirmed ? '' : capacity.total.kg, edited),
+    },
+    signature: receiverSignatureInputs(readings, values, rules, wording),
+    submit,
+    isSaving: write.isSaving,
+    isDirty: formState.isDirty,
+    problem: write.failure ? format.failure(write.failure) : hasErrors ? t('Check the marked fields') : undefined,
+  };
+}
+
+export type ReceiptForm = ReturnType<typeof useReceiptForm>;
+export type ReceiptLineForm = ReceiptForm['lines'][number];
