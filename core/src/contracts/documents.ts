@@ -19,6 +19,20 @@ export const verification = z.object({
 });
 export type Verification = z.infer<typeof verification>;
 
+/** Beside the format, the answers to `exportQuestions`. */
+export const exportQuery = z.object({
+  format: z.enum(['epa-emanifest', 'defra-receipt'], 'Choose a format'),
+  apiCode: c.text(60).optional(),
+  transporterOnSite: c.text(10).optional(),
+  newTrackingNumbers: c.text(400).optional(),
+  alternateFacility: c.text(40).optional(),
+});
+export type ExportQuery = z.infer<typeof exportQuery>;
+
+const period = z
+  .object({ from: c.date, to: c.date })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end is before the start' });
+
 const reading = { method: 'get', access: ROLES, resources: ['manifests'] } as const;
 
 export const documentEndpoints = {
@@ -31,9 +45,10 @@ export const documentEndpoints = {
   exportManifest: endpoint({
     ...reading,
     path: '/manifests/:id/export',
-    summary: "A manifest in the shape of a regulator's schema",
+    summary:
+      "A manifest in the shape of a regulator's schema. The header X-Export-Rounded lists the lines whose amounts were rounded",
     access: ['admin', 'disposal', 'generator'],
-    query: z.object({ format: z.enum(['epa-emanifest', 'defra-receipt']) }),
+    query: exportQuery,
     produces: 'application/json',
   }),
   getRegister: endpoint({
@@ -48,8 +63,16 @@ export const documentEndpoints = {
     path: '/audit-pack.zip',
     summary: 'The PDFs, photos, events and hashes of a period',
     access: ['admin', 'generator'],
-    query: z.object({ from: c.date, to: c.date }),
+    query: period,
     produces: 'application/zip',
+  }),
+  getAuditPackSize: endpoint({
+    ...reading,
+    path: '/audit-pack',
+    summary: 'What the audit pack of a period holds, and about how large it is, for a progress bar',
+    access: ['admin', 'generator'],
+    query: period,
+    reply: z.object({ manifests: z.int(), photos: z.int(), estimatedBytes: z.int() }),
   }),
   verifyManifest: endpoint({
     ...reading,

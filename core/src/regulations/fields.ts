@@ -1,6 +1,7 @@
 import type { MissingField } from '../contracts/common';
 import { STAGES, type FieldOwner, type Stage } from '../vocabulary';
-import type { FieldRule, Profile } from './profile';
+import { FORMATS } from './formats';
+import type { FieldRule, Option, Profile } from './profile';
 
 /** A record that carries manifest fields, as its own properties or under `fields`. */
 export interface FieldHolder {
@@ -20,11 +21,19 @@ export function fieldValue(record: FieldHolder, key: string): string {
   return typeof value === 'string' ? value.trim() : '';
 }
 
-export function fieldsOf(rules: Profile, owner: FieldOwner): FieldRule[] {
-  return rules.fields
-    .filter((field) => field.owner === owner)
-    .map((field) => (field.key === 'containerType' ? { ...field, options: rules.containerTypes } : field));
+function withOptions(rules: Profile, field: FieldRule): FieldRule {
+  if (field.owner !== 'line') return field;
+  if (field.key === 'containerType') return { ...field, options: rules.containerTypes };
+  if (field.key !== 'treatmentCode') return field;
+  const codes = rules.treatmentCodes.map(({ value, label }): [string, Option] => [value, { value, label }]);
+  return { ...field, options: [...new Map(codes).values()] };
 }
+
+export function fieldsOf(rules: Profile, owner: FieldOwner): FieldRule[] {
+  return rules.fields.filter((field) => field.owner === owner).map((field) => withOptions(rules, field));
+}
+
+export const choicesIn = (value: string): string[] => value.split(',').flatMap((choice) => choice.trim() || []);
 
 export interface Occasion {
   stage: Stage;
@@ -33,23 +42,33 @@ export interface Occasion {
   date: string;
 }
 
-export function isRequired(field: FieldRule, { stage, hazardous }: Omit<Occasion, 'date'>): boolean {
+const appliesTo = (field: FieldRule, hazardous: boolean) =>
+  !field.onlyFor || (field.onlyFor === 'hazardous') === hazardous;
+
+/** Without its record, a field that hangs on a flag counts as optional. */
+export function isRequired(
+  field: FieldRule,
+  { stage, hazardous }: Omit<Occasion, 'date'>,
+  record: FieldHolder = {},
+): boolean {
   if (!field.requiredFrom || STAGES.indexOf(field.requiredFrom) > STAGES.indexOf(stage)) return false;
-  return !field.onlyFor || (field.onlyFor === 'hazardous') === hazardous;
+  return appliesTo(field, hazardous) && (!field.onlyIf || fieldValue(record, field.onlyIf) === 'yes');
 }
 
-function isFilled(field: FieldRule, record: FieldHolder, date: string): boolean {
+function isFilled(field: FieldRule, record: FieldHolder, { stage, date }: Occasion): boolean {
+  const value = fieldValue(record, field.key);
   const expiry = field.key === 'permitNo' ? fieldValue(record, 'permitExpiry') : '';
-  return fieldValue(record, field.key) !== '' && (expiry === '' || expiry >= date);
+  if (value === '' || (expiry !== '' && expiry < date)) return false;
+  // A value entered under another profile may not fit this one. Planning is the last moment to change it.
+  return stage !== 'plan' || formatError(field, value, record) === null;
 }
 
 /** The required fields that these records lack on this occasion. */
 export function missingFields(rules: Profile, subjects: Subject[], occasion: Occasion): MissingField[] {
   return subjects.flatMap(({ owner, id, name, record }) =>
     rules.fields
-      .filter(
-        (field) => field.owner === owner && isRequired(field, occasion) && !isFilled(field, record, occasion.date),
-      )
+      .filter((field) => field.owner === owner && isRequired(field, occasion, record))
+      .filter((field) => !isFilled(withOptions(rules, field), record, occasion))
       .map((field) => ({
         owner,
         ownerId: id,
@@ -65,11 +84,21 @@ export function withoutRepeats(missing: MissingField[]): MissingField[] {
   return [...new Map(missing.map((item) => [`${item.ownerId}/${item.owner}/${item.field}`, item])).values()];
 }
 
-function formatError(field: FieldRule, value: string): string | null {
+function formatError(field: FieldRule, value: string, record: FieldHolder): string | null {
+  const isOption = (choice: string) => field.options?.some((option) => option.value === choice);
   if (field.input === 'number' && !/^\d{1,4}$/.test(value)) return 'Enter a whole number up to 9,999';
-  if (field.input === 'choice' && !field.options?.some((option) => option.value === value))
-    return 'Choose one of the options';
-  return null;
+  if (field.input === 'flag' && value !== 'yes' && value !== 'no') return 'Choose yes or no';
+  if (field.input === 'choice' && !isOption(value)) return 'Choose one of the options';
+  if (field.input === 'choices' && !(choicesIn(value).length > 0 && choicesIn(value).every(isOption)))
+    return 'Choose from the options';
+  if (!field.format) return null;
+
+  const hazardous: unknown = Reflect.get(record, 'hazardous');
+  if (typeof hazardous === 'boolean' && !appliesTo(field, hazardous)) return null;
+  const format = FORMATS[field.format];
+  if (format.read(value) === null) return format.message;
+  const starred = field.format === 'listOfWaste' && value.includes('*');
+  return starred && hazardous === false ? 'A code with a star is hazardous. Mark the waste as hazardous' : null;
 }
 
 /** The filled fields of a record that are wrongly formed, by key. An empty field is never an error here. */
@@ -77,7 +106,7 @@ export function fieldErrors(rules: Profile, owner: FieldOwner, record: FieldHold
   const errors: Record<string, string> = {};
   for (const field of fieldsOf(rules, owner)) {
     const value = fieldValue(record, field.key);
-    const error = value === '' ? null : formatError(field, value);
+    const error = value === '' ? null : formatError(field, value, record);
     if (error) errors[field.key] = error;
   }
   return errors;

@@ -1,3 +1,6 @@
+export * from './components';
+export * from './exportQuestions';
 export * from './fields';
+export * from './formats';
 export * from './profile';
 export * from './rules';

@@ -1,4 +1,5 @@
 import type { FieldOwner, ProfileId, SignerRole, Stage, Treatment } from '../vocabulary';
+import type { FormatId } from './formats';
 
 export interface Option {
   value: string;
@@ -14,10 +15,14 @@ export interface FieldRule {
   /** `choices` holds several options joined by commas; `flag` holds `yes` or `no`. The default is `text`. */
   input?: 'text' | 'longText' | 'number' | 'choice' | 'choices' | 'flag';
   options?: Option[];
+  /** The form that a filled value must have. On a waste type, `onlyFor` limits this too. */
+  format?: FormatId;
   /** Required at this stage and every later one. Absent for an optional field. */
   requiredFrom?: Stage;
   /** Required only for this kind of waste. */
   onlyFor?: 'hazardous' | 'nonHazardous';
+  /** Required only when this flag of the same record is `yes`. */
+  onlyIf?: string;
   /** Who enters a field of a line. */
   enteredBy?: 'driver' | 'disposal';
 }
@@ -28,6 +33,8 @@ export interface DocumentKind {
   notice: string;
   firstSigner: 'generator' | 'transporter';
   declarations: Record<SignerRole, string>;
+  /** Where it differs from the profile's. */
+  retentionYears?: number;
 }
 
 export interface Deadline {
@@ -35,13 +42,28 @@ export interface Deadline {
   label: string;
   /** Days after issue. An organisation can set its own. */
   days: number;
+  /** Where the default comes from: a source that was read, common report, or this product. */
+  basis: 'law' | 'unverified' | 'product';
 }
+
+export interface TreatmentCode extends Option {
+  /** A code that serves two treatments is listed once for each. */
+  treatment: Treatment;
+  /** Storage or transfer, after which the waste is not yet finally treated. */
+  interim?: boolean;
+}
+
+export type ExportFormat = 'epa-emanifest' | 'defra-receipt';
 
 /** One country's rules, as data. A change to a released profile takes a new version. */
 export interface Profile {
   id: ProfileId;
   version: number;
   name: string;
+  /** One sentence for whoever chooses a profile. */
+  summary: string;
+  /** The language and paper of its PDFs. */
+  print: { locale: 'en-GB' | 'en-US' | 'pt-BR'; paper: 'A4' | 'LETTER' };
   fields: FieldRule[];
   /** Beyond one manifest for each route and generator. */
   splitBy: ('site' | 'hazard')[];
@@ -49,10 +71,10 @@ export interface Profile {
   /** The hauler makes the official number of a hazardous load itself, at planning. */
   allocatesConsignmentCode?: boolean;
   containerTypes: Option[];
-  treatmentCodes: (Option & { treatment: Treatment; interim?: boolean })[];
+  treatmentCodes: TreatmentCode[];
   /** The law's own test of a difference at receipt, beside the 5% flag. */
   discrepancy?: { weightPercent: number; pieceCount: boolean };
   deadlines: Deadline[];
   retentionYears: number | null;
-  exportFormat?: 'epa-emanifest' | 'defra-receipt';
+  exportFormat?: ExportFormat;
 }

@@ -1,11 +1,18 @@
 import { compareQuantities, variance, type Amount } from '../quantity/measure';
 import { localDate, plusDays } from '../time/localDate';
-import type { ProfileId } from '../vocabulary';
+import { STAGES, type ProfileId, type Stage, type Treatment } from '../vocabulary';
 import type { RegulatorySettings } from '../contracts/organization';
-import type { Deadline, DocumentKind, Profile } from './profile';
+import type { Deadline, DocumentKind, FieldRule, Profile, TreatmentCode } from './profile';
+import { brazil } from './profiles/brazil';
+import { england } from './profiles/england';
 import { generic } from './profiles/generic';
+import { us } from './profiles/us';
 
-const PROFILES: Profile[] = [generic];
+/** Every version ever released, oldest first, since a manifest keeps the one that it was issued under. */
+const PROFILES: Profile[] = [generic, england, us, brazil];
+
+/** The newest version of each profile. */
+export const profiles: Profile[] = [...new Map(PROFILES.map((profile) => [profile.id, profile])).values()];
 
 /** The newest version, or the one that a manifest was issued under. */
 export function findProfile(id: ProfileId, version?: number): Profile {
@@ -14,17 +21,36 @@ export function findProfile(id: ProfileId, version?: number): Profile {
   return profile;
 }
 
+/** An organisation can ask for more than its profile does, never for less, nor sooner than a value can be known. */
+function tightened(field: FieldRule, from: Stage): FieldRule {
+  const soonest: Stage = field.owner !== 'line' ? 'plan' : field.enteredBy === 'disposal' ? 'close' : 'issue';
+  const asked = Math.min(STAGES.indexOf(from), STAGES.indexOf(field.requiredFrom ?? from));
+  const requiredFrom = STAGES[Math.max(asked, STAGES.indexOf(soonest))];
+  // A format that fits one kind of waste would refuse the other.
+  const format = field.owner === 'wasteType' && field.onlyFor ? undefined : field.format;
+  return { ...field, requiredFrom, format, onlyFor: undefined, onlyIf: undefined };
+}
+
 /** A profile with an organisation's own fields, requirements and deadlines worked in. */
 export function rulesFor(settings: RegulatorySettings, profileVersion?: number): Profile {
   const profile = findProfile(settings.regulatoryProfile, profileVersion);
+  const same = (a: Pick<FieldRule, 'owner' | 'key'>) => (b: Pick<FieldRule, 'owner' | 'key'>) =>
+    a.owner === b.owner && a.key === b.key;
+  const ownFields = settings.customFields.filter((field) => !profile.fields.some(same(field)));
   return {
     ...profile,
-    fields: [...profile.fields, ...settings.customFields].map((field) => {
-      const own = settings.requiredFields.find(({ owner, key }) => owner === field.owner && key === field.key);
-      return own ? { ...field, requiredFrom: own.from, onlyFor: undefined } : field;
+    fields: [...profile.fields, ...ownFields].map((field) => {
+      const own = settings.requiredFields.find(same(field));
+      return own ? tightened(field, own.from) : field;
     }),
-    deadlines: profile.deadlines.map((d) => ({ ...d, days: settings.deadlineDays[d.key] ?? d.days })),
+    deadlines: profile.deadlines
+      .map((deadline) => ({ ...deadline, days: settings.deadlineDays[deadline.key] ?? deadline.days }))
+      .sort((a, b) => a.days - b.days),
   };
+}
+
+export function treatmentCodesFor(rules: Profile, treatment: Treatment): TreatmentCode[] {
+  return rules.treatmentCodes.filter((code) => code.treatment === treatment);
 }
 
 /** Stops of one route with the same key share a manifest. */

@@ -1,4 +1,5 @@
 import type { DocumentKind, Profile } from '../profile';
+import { atPlanning, baseFields, containerFields } from './common';
 
 const manifest: DocumentKind = {
   title: 'Waste manifest',
@@ -15,27 +16,17 @@ export const generic: Profile = {
   id: 'generic',
   version: 1,
   name: 'Generic',
+  summary: 'A three-party manifest for any country, with no national rules.',
+  print: { locale: 'en-GB', paper: 'A4' },
   fields: [
-    { owner: 'organization', key: 'name', label: 'Name', requiredFrom: 'plan' },
-    { owner: 'organization', key: 'taxId', label: 'Tax ID', requiredFrom: 'plan' },
-    { owner: 'organization', key: 'authorityCode', label: 'Regulatory authority code', requiredFrom: 'plan' },
-    { owner: 'generator', key: 'legalName', label: 'Legal name', requiredFrom: 'plan' },
-    { owner: 'generator', key: 'taxId', label: 'Tax ID', requiredFrom: 'plan' },
-    {
-      owner: 'generator',
-      key: 'registrationNo',
-      label: 'Registration number',
-      requiredFrom: 'plan',
-      onlyFor: 'hazardous',
-    },
-    { owner: 'site', key: 'address', label: 'Address', requiredFrom: 'plan' },
-    { owner: 'wasteType', key: 'code', label: 'Waste code', requiredFrom: 'plan' },
-    { owner: 'vehicle', key: 'plate', label: 'Plate', requiredFrom: 'plan' },
-    { owner: 'vehicle', key: 'permitNo', label: 'Permit number', requiredFrom: 'plan', onlyFor: 'hazardous' },
-    { owner: 'facility', key: 'name', label: 'Name', requiredFrom: 'plan' },
-    { owner: 'facility', key: 'licenseNo', label: 'Licence number', requiredFrom: 'plan' },
-    { owner: 'line', key: 'containerType', label: 'Container type', input: 'choice', enteredBy: 'driver' },
-    { owner: 'line', key: 'containerCount', label: 'Number of containers', input: 'number', enteredBy: 'driver' },
+    ...baseFields,
+    { owner: 'organization', key: 'taxId', label: 'Tax ID', ...atPlanning },
+    { owner: 'organization', key: 'authorityCode', label: 'Regulatory authority code', ...atPlanning },
+    { owner: 'generator', key: 'taxId', label: 'Tax ID', ...atPlanning },
+    { owner: 'wasteType', key: 'code', label: 'Waste code', ...atPlanning },
+    { owner: 'vehicle', key: 'plate', label: 'Plate', ...atPlanning },
+    { owner: 'facility', key: 'licenseNo', label: 'Licence number', ...atPlanning },
+    ...containerFields(),
     { owner: 'manifest', key: 'officialNumber', label: 'Official number' },
   ],
   splitBy: [],
@@ -45,6 +36,6 @@ export const generic: Profile = {
     label,
   })),
   treatmentCodes: [],
-  deadlines: [{ key: 'close', label: 'Not closed', days: 30 }],
+  deadlines: [{ key: 'close', label: 'Not closed', days: 30, basis: 'product' }],
   retentionYears: null,
 };

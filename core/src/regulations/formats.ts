@@ -1,0 +1,121 @@
+import { isCnpj, isCpf } from './checkDigits';
+import { POP_CODES, readComponents } from './components';
+
+/** A value is stored as it was typed. `read` gives the form that a regulator expects, or null if it is wrong. */
+export interface Format {
+  read: (typed: string) => string | null;
+  message: string;
+}
+
+const unspaced = (typed: string) => typed.normalize('NFKC').toUpperCase().replace(/\s/g, '');
+const bare = (typed: string) => unspaced(typed).replace(/[-‐–./()]/g, '');
+
+/** Matches the cleaned value, and rewrites it by the pattern's groups. */
+function shape(pattern: RegExp, written = '$&', clean = bare): Format['read'] {
+  return (typed) => (pattern.test(clean(typed)) ? clean(typed).replace(pattern, written) : null);
+}
+
+function either(...readers: Format['read'][]): Format['read'] {
+  return (typed) => readers.reduce<string | null>((value, read) => value ?? read(typed), null);
+}
+
+function listOf(read: Format['read']): Format['read'] {
+  return (typed) => {
+    const items = typed
+      .split(/[\s,;/]+/)
+      .filter(Boolean)
+      .map(read);
+    return items.length > 0 && !items.includes(null) ? [...new Set(items)].join(',') : null;
+  };
+}
+
+const asTyped = (pattern: RegExp) => shape(pattern, '$&', unspaced);
+const trackingNumber = shape(/^\d{9}[A-Z]{3}$/);
+
+const ukPermit = either(
+  shape(/^(?:EPR)([A-Z]{2}\d{4}[A-Z]{2})$/, 'EPR/$1'),
+  asTyped(/^(?:EPR\/)?[A-Z]{2}\d{4}[A-Z]{2}(?:\/D\d{4})?$/),
+  shape(/^(?:EA)?WML\d{5,6}$/),
+  // Scotland, then Northern Ireland: an English carrier may deliver to either.
+  asTyped(/^(?:PPC\/[AWEN]\/\d{7}|WML\/[LWEN]\/\d{7}(?:\/\d\d)?|(?:PPC\/A|WML\/L)\/SEPA\d{4}-\d{4}|EAS\/P\/\d{6})$/),
+  asTyped(/^P\d{4}\/\d\d[A-Z](?:\/V\d+)?$/),
+  shape(/^WPPC(\d\d\/\d\d(?:\/V\d+)?)$/, 'WPPC $1', unspaced),
+  shape(/^WML(\d\d\/\d+(?:\/T)?)(LN\/\d\d\/\d+(?:\/(?:[MTCN]|V\d+))*)$/, 'WML $1 $2', unspaced),
+  shape(/^WML(\d\d\/\d+)(PAC\/\d{4}\/WCL\d{3})$/, 'WML $1 $2', unspaced),
+);
+
+export const FORMATS = {
+  email: {
+    read: (typed) => (/^[^\s@]+@[^\s@.]+(?:\.[^\s@.]+)+$/.test(typed.trim()) ? typed.trim() : null),
+    message: 'Enter an e-mail address',
+  },
+  listOfWaste: {
+    read: shape(/^((?:0[1-9]|1\d|20)\d{4})\*?$/, '$1'),
+    message: 'Enter six digits from chapters 01 to 20, such as 15 01 01',
+  },
+  unNumber: {
+    read: either(shape(/^(?:(?:UN|NA|ID)\d{4}|NOID)$/), shape(/^\d{4}$/, 'UN$&')),
+    message: 'Enter UN or NA and four digits, such as UN1263',
+  },
+  components: {
+    read: (typed) => (readComponents(typed) ? typed.trim() : null),
+    message: 'Put one substance on each line, such as Lead: 500 mg/kg or Xylene: 2.5%',
+  },
+  popComponents: {
+    read: (typed) =>
+      readComponents(typed)?.every(({ name }) => POP_CODES.includes(name.toUpperCase())) ? typed.trim() : null,
+    message: "Put one of Defra's pollutant codes on each line, such as PFOS: 60 mg/kg",
+  },
+  ukPostcode: {
+    read: shape(/^(GIR|[A-Z]\d[A-Z\d]?|[A-Z][A-HJ-Y]\d[A-Z\d]?)(\d[A-Z]{2})$/, '$1 $2'),
+    message: 'Enter a postcode, such as LS9 0SW',
+  },
+  sicCode: { read: shape(/^\d{4,5}$/), message: 'Enter a SIC 2007 code, such as 20301' },
+  ukCarrier: {
+    read: either(
+      shape(/^CBD[UL]\d{3,}$/),
+      asTyped(/^(?:WCR\/R\/\d{7}|(?:SCO|SEA|SNO|SWE|WCR)\/\d{6}|PCT-[A-Z]-\d{3,7})$/),
+      shape(/^ROC([UL]T)(\d{1,5})$/, 'ROC $1 $2'),
+    ),
+    message: 'Enter a carrier registration, such as CBDU123456',
+  },
+  ukPermit: { read: ukPermit, message: 'Enter a permit number, such as EPR/AB1234CD' },
+  ukPermitOrExemption: {
+    read: either(ukPermit, shape(/^WEX\d{6}$/)),
+    message: 'Enter a permit or exemption number, such as EPR/AB1234CD or WEX123456',
+  },
+  consignmentCode: {
+    read: either(asTyped(/^[A-Z0-9]{6}\/[A-Z0-9]{5}[A-Z]?$/), shape(/^[SD][ABC]\d{7}$/)),
+    message: 'Enter six letters or digits, a slash and five more, such as AIREVA/00001',
+  },
+  epaId: {
+    read: shape(/^[A-Z]{2}[A-Z0-9]{1,10}$/),
+    message: "Enter the state's two letters and up to ten letters or digits, such as VAD000532119",
+  },
+  usPhone: {
+    read: shape(/^(?:\+?1)?([2-9]\d\d)(\d{3})(\d{4})$/, '$1-$2-$3'),
+    message: 'Enter ten digits, such as 703-555-0123',
+  },
+  federalWasteCodes: {
+    read: listOf(shape(/^[DFKPU]\d{3}$/)),
+    message: 'Enter federal waste codes, such as D001, F003',
+  },
+  stateWasteCodes: {
+    read: listOf(asTyped(/^[A-Z0-9.-]{1,8}$/)),
+    message: 'Enter codes of up to eight characters, with commas between them',
+  },
+  trackingNumber: { read: trackingNumber, message: 'Enter nine digits and three letters, such as 123456789JJK' },
+  trackingNumbers: {
+    read: listOf(trackingNumber),
+    message: 'Enter numbers such as 123456789JJK, with commas between them',
+  },
+  cnpjOrCpf: {
+    read: (typed) => (isCnpj(bare(typed)) || isCpf(bare(typed)) ? bare(typed) : null),
+    message: 'This is not a valid CNPJ or CPF. Check each character',
+  },
+  brazilPlate: { read: shape(/^[A-Z]{3}\d[A-Z\d]\d\d$/), message: 'Enter a plate, such as ABC1D23 or ABC-1234' },
+  // The national system's numbers have twelve digits. The states' own systems differ, so the length is left loose.
+  mtrNumber: { read: shape(/^\d{6,20}$/), message: "Enter the MTR's number, in digits" },
+} satisfies Record<string, Format>;
+
+export type FormatId = keyof typeof FORMATS;
