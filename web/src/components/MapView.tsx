@@ -1,6 +1,6 @@
 import { Box } from '@mui/material';
 import { MAP_HEIGHT, useRead, useTileWatch, type MapProps } from '@waste/frontend';
-import { lazy, Suspense, useEffect } from 'react';
+import { lazy, Suspense, useEffect, type ComponentType } from 'react';
 import type { GoogleMapProps } from './map/GoogleMap';
 import { MapSketch } from './map/MapSketch';
 import { PinList } from './map/PinList';
@@ -9,7 +9,7 @@ function NotLoaded({ onFailed }: GoogleMapProps) {
   useEffect(onFailed, [onFailed]);
   return null;
 }
-const GoogleMap = lazy(() => import('./map/GoogleMap').catch(() => ({ default: NotLoaded })));
+const GoogleMap = lazy<ComponentType<GoogleMapProps>>(() => import('./map/GoogleMap').catch(() => ({ default: NotLoaded })));
 
 /** Google's map where the server has a key. Without one, or until tiles come, a drawing above the list of pins. */
 export function MapView(props: MapProps) {
