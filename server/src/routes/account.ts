@@ -1,5 +1,6 @@
 import * as controller from '../controllers/account';
 import type { Handlers } from '../controllers/handler';
+import * as imports from '../controllers/imports';
 import { getInvite, resendInvite, withInviteUrl } from '../services/accounts/invites';
 import { getMe, listUsage, recordUsage, updateMe } from '../services/accounts/me';
 import { facilities, generators, sites, vehicles, wasteTypes } from '../services/setup/lists';
@@ -18,6 +19,7 @@ const userCalls = setupCalls(users);
 
 export const accountRoutes = {
   ...controller,
+  ...imports,
   getMe,
   updateMe,
   recordUsage,

@@ -1,7 +1,7 @@
 import type { FieldOwner, Resource } from '@waste/core';
 import type { Caller } from '../../context';
 import type { Topic } from '../../gateways/live';
-import type { SetupList, SetupRecords } from '../../models/setup';
+import type { SetupFilters, SetupList, SetupRecords } from '../../models/setup';
 import type { Tx } from '../write';
 import type { Errors } from './checks';
 
@@ -14,7 +14,7 @@ export interface Description<List extends SetupList, Item = SetupRecords[List]> 
   /** The stored value of each optional field that is left out. */
   defaults: Partial<Item>;
   /** What confines a reader beyond their organisation. */
-  scope?(caller: Caller): Record<string, string>;
+  scope?(caller: Caller): SetupFilters;
   /** Who hears of a change, beside the admins. */
   topics(item: Item): Topic[];
   /** Sets the values that follow from the others. */

@@ -1,0 +1,116 @@
+import { phrase, readQuantity, type FieldRule, type Phrase, type Unit } from '@waste/core';
+
+export type Cell = string | number | boolean | Date | null | undefined;
+
+/** Why a cell cannot be read. It is returned, not thrown, since a bad file can hold a hundred thousand. */
+export class Problem {
+  readonly words: Phrase;
+  constructor(words: string | Phrase) {
+    this.words = typeof words === 'string' ? phrase(words) : words;
+  }
+}
+
+/** Reads a cell that is not empty. */
+export type Reader = (text: string, cell: Cell) => string | number | boolean | Problem;
+
+export function textOf(cell: Cell): string {
+  // A spreadsheet holds 15 digits; the rest is the noise of binary fractions.
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '?';
+  return String(cell ?? '')
+    .normalize('NFC')
+    .replace(/[\u200B\u200E\u200F\u2060\uFEFF\u00AD]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+/** Only letters and digits, without case or accents: what a heading or a choice is known by. */
+export const bare = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+// A replacement mark, or what an accent or a curly quote becomes when UTF-8 is opened as Windows-1252.
+const GARBLED = /\uFFFD|[ÂÃ][\u0080-\u00BF]|Ã[ƒ‡‰“”•šœŸ]|â€/;
+
+export const readText: Reader = (text, cell) => {
+  if (cell instanceof Date)
+    return new Problem('The spreadsheet turned this into a date. Format the column as text and type it again');
+  if (/^\d[.,]\d+E\+\d+$/i.test(text))
+    return new Problem('The spreadsheet shortened this number. Format the column as text and type it again');
+  if (/^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!)$/.test(text))
+    return new Problem('This is a spreadsheet error, not a value');
+  return GARBLED.test(text) ? new Problem('Some letters are garbled. Type them again and save as CSV UTF-8') : text;
+};
+
+export const readCode: Reader = (text, cell) =>
+  typeof cell === 'number' && /^\d{5}$/.test(text)
+    ? new Problem('The spreadsheet may have dropped a leading zero. Format the column as text and type it again')
+    : readText(text, cell);
+
+export const readDegrees =
+  (positive: string, negative: string): Reader =>
+  (text) => {
+    const [, sign, digits, side = ''] =
+      /^([-−–+]?) ?(\d{0,3}[.,]?\d{1,20}(?:E[+-]?\d\d?)?) ?[°º]? ?([A-Z]?)$/.exec(text.toUpperCase()) ?? [];
+    if (!digits || (side && (sign || !(positive + negative).includes(side))))
+      return new Problem('Enter decimal degrees, such as 53.7997');
+    const degrees = Number(digits.replace(',', '.'));
+    const below = side ? negative.includes(side) : sign !== '' && sign !== '+';
+    return below ? 0 - degrees : degrees;
+  };
+
+export const readAmount: Reader = (text, cell) => {
+  const reading = readQuantity(text, typeof cell === 'number' ? 'program' : 'person');
+  if (reading.kind === 'value') return reading.value;
+  if (reading.kind === 'invalid') return new Problem(reading.message);
+  const [decimal, whole] = reading.choices;
+  return new Problem(
+    phrase('This can be read in two ways. Write {{decimal}} or {{whole}}', {
+      decimal: decimal.text,
+      whole: whole.text,
+    }),
+  );
+};
+
+function oneOf<Value extends string | boolean>(spellings: [Value, string][], problem: string): Reader {
+  const known = new Map(spellings.flatMap(([value, words]) => words.split(' ').map((word) => [word, value] as const)));
+  return (text) => known.get(bare(text)) ?? new Problem(problem);
+}
+
+export const readYesNo = oneOf(
+  [
+    [true, 'yes y true 1 hazardous sim s verdadeiro perigoso'],
+    [false, 'no n false 0 nonhazardous nao falso naoperigoso'],
+  ],
+  'Write yes or no',
+);
+
+export const readUnit = oneOf<Unit>(
+  [
+    ['kg', 'kg kgs kilo kilos kilogram kilograms quilo quilos'],
+    // A "ton" is 907 kg in the United States, so it is not guessed at.
+    ['t', 't tonne tonnes tonelada toneladas'],
+    ['L', 'l litre litres liter liters litro litros'],
+    ['m3', 'm3 cubicmetre cubicmetres cubicmeter cubicmeters'],
+  ],
+  'Write kg, t, L or m3',
+);
+
+/** For a field of the regulation profile. An option may be given by its value or its label. */
+export function readerOf({ input, options = [] }: FieldRule): Reader {
+  const option = (text: string) =>
+    options.find(({ value, label }) => bare(text) === bare(value) || bare(text) === bare(label))?.value;
+  return (text, cell) => {
+    if (input === 'flag') {
+      const answer = readYesNo(text, cell);
+      return answer instanceof Problem ? answer : answer ? 'yes' : 'no';
+    }
+    if (input !== 'choice' && input !== 'choices') return readText(text, cell);
+    const values = (input === 'choice' || option(text) ? [text] : text.split(/[,;]/)).map(option);
+    if (!values.includes(undefined)) return values.join(',');
+    return new Problem(phrase('Write one of: {{options}}', { options: options.map(({ value }) => value).join(', ') }));
+  };
+}
