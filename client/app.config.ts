@@ -1,0 +1,76 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.APP_ID ?? 'org.example.wastetracking';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+
+/** What Profile tells the user, in Apple's terms. All of it is linked to the user, and none is used for tracking. */
+const COLLECTED = {
+  PreciseLocation: 'AppFunctionality',
+  Name: 'AppFunctionality',
+  EmailAddress: 'AppFunctionality',
+  PhoneNumber: 'AppFunctionality',
+  PhotosorVideos: 'AppFunctionality',
+  OtherUserContent: 'AppFunctionality',
+  UserID: 'AppFunctionality',
+  DeviceID: 'Analytics',
+  ProductInteraction: 'Analytics',
+};
+
+const config: ExpoConfig = {
+  name: process.env.APP_NAME ?? 'Waste Tracking',
+  slug: 'waste-tracking',
+  version: '0.1.0',
+  scheme: 'wastetracking',
+  userInterfaceStyle: 'automatic',
+  experiments: { baseUrl: '/app' },
+  web: { bundler: 'metro', output: 'single' },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: Object.entries(COLLECTED).map(([type, purpose]) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [`NSPrivacyCollectedDataTypePurpose${purpose}`],
+      })),
+    },
+  },
+  android: {
+    package: appId,
+    // A restored backup would bring back an old outbox without the photos or the token that belong to it.
+    allowBackup: false,
+    blockedPermissions: ['RECORD_AUDIO', 'ACCESS_BACKGROUND_LOCATION', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  extra: { hasMapsKey: Boolean(mapsKey) },
+  plugins: [
+    'expo-font',
+    ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is shown on the route map, and is recorded with each collection to show that it was made at the site.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Photos of the waste are kept with the record of each collection.',
+        photosPermission: 'A picture that you choose is used as your organisation’s logo.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { GUTTER, makeStyles } from '../styles/theme';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message?: string;
+  /** The system's back button, or Escape. A tap outside does nothing, so that typing is never lost to a slip. */
+  onClose: () => void;
+  /** Fields and buttons. */
+  children: ReactNode;
+}
+
+/** Open while it is mounted. `Alert.alert` is not used, since it does nothing in a browser. */
+export function Dialog({ title, message, onClose, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <SafeAreaView style={styles.middle}>
+          <View style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <View style={styles.words}>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+                {!!message && <Text style={styles.message}>{message}</Text>}
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: 'rgba(2, 6, 23, 0.6)' },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  content: { padding: GUTTER, gap: 10 },
+  words: { gap: 6, marginBottom: 6 },
+  message: { color: colors.secondText },
+}));

@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { COLUMN, GUTTER, makeStyles } from '../styles/theme';
+import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Stays in view under the content and above the keyboard: the screen's main button. */
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  /** False for content that scrolls itself or fills the screen: it then gets no gutters either. */
+  scroll?: boolean;
+  /** False while a finger draws or drags. */
+  scrollEnabled?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The frame of every signed-in screen. */
+export function Screen({ children, footer, onRefresh, scroll = true, scrollEnabled, scrollRef, ...header }: Props) {
+  const styles = useStyles();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  // The tab bar and the keyboard each cover the home bar already.
+  const paddingBottom = useKeyboardShown() || inTab ? 0 : bottom;
+
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom }]}>
+      <ScreenHeader inTab={inTab} {...header} />
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          scrollEnabled={scrollEnabled}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { ...COLUMN, flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 24, gap: 14 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+}));

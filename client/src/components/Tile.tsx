@@ -1,0 +1,38 @@
+import type { Tone } from '@waste/core';
+import { View } from 'react-native';
+import { makeStyles, RADIUS, useColors } from '../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  value: string | number;
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** One figure. Tiles sit in pairs, in a `Row`. */
+export function Tile({ value, label, tone = 'neutral', icon }: Props) {
+  const styles = useStyles();
+  const { tint, text } = useColors().tones[tone];
+  return (
+    <View accessible style={[styles.tile, { backgroundColor: tint }]}>
+      <Text tone={tone} style={styles.value}>
+        {value}
+      </Text>
+      <View style={styles.foot}>
+        {icon && <Icon name={icon} size={14} color={text} />}
+        <Text variant="caption" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  tile: { flex: 1, alignSelf: 'stretch', borderRadius: RADIUS.field, padding: 14, gap: 2 },
+  value: { fontSize: 22, lineHeight: 28, fontWeight: '800' },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { fontWeight: '600', flexShrink: 1 },
+}));
