@@ -1,1 +1,7 @@
-export {};
+export * from './batchList';
+export * from './batchView';
+export * from './choices';
+export * from './requestActions';
+export * from './requestForm';
+export * from './steps';
+export * from './timeline';

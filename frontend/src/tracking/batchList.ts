@@ -1,0 +1,26 @@
+import { BATCH_STATUSES, STATUS_LABELS, type Batch, type BatchStatus, type Option } from '@waste/core';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { Format } from '../format';
+
+const OPEN: BatchStatus[] = ['requested', 'scheduled', 'collected', 'in_transit', 'received'];
+
+/** Each value goes in the `status` filter of `listBatches`. */
+export function useBatchStatusFilters(): Option[] {
+  const { t } = useTranslation();
+  return [
+    { value: OPEN.join(','), label: t('Not finished') },
+    ...BATCH_STATUSES.map((value) => ({ value, label: t(STATUS_LABELS[value]) })),
+  ];
+}
+
+/** The latest figure that is known. An estimate is marked as one. */
+export function batchQuantity(batch: Batch, format: Format, t: TFunction): string {
+  if (batch.qtyReceived && batch.unitReceived) return format.quantity(batch.qtyReceived, batch.unitReceived);
+  if (batch.qtyCollected) return format.quantity(batch.qtyCollected, batch.unit);
+  return t('About {{quantity}}', { quantity: format.quantity(batch.estQty, batch.estUnit) });
+}
+
+export function pickupWindow({ windowStart, windowEnd }: { windowStart: string; windowEnd: string }, format: Format) {
+  return [...new Set([windowStart, windowEnd])].map(format.date).join(' – ');
+}

@@ -1,0 +1,154 @@
+import {
+  inTimelineOrder,
+  TREATMENT_LABELS,
+  type BatchDetail,
+  type BatchEvent,
+  type EventFlag,
+  type EventType,
+  type Photo,
+  type Profile,
+  type Tone,
+  type Treatment,
+} from '@waste/core';
+import type { TFunction } from 'i18next';
+import type { Format } from '../format';
+
+export interface TimelineEntry {
+  id: string;
+  type: EventType;
+  title: string;
+  tone: Tone;
+  at: string;
+  when: string;
+  actor: string;
+  /** Figures, reasons and notes, a line each. */
+  lines: string[];
+  flags: string[];
+  point: { lat: number; lng: number } | null;
+  photos: Photo[];
+  /** "1 of 2 photos received", until all are in. */
+  photoNote: string | null;
+  /** When the record reached the server, if that was long after it happened. */
+  arrivedNote: string | null;
+}
+
+export interface TimelineWords {
+  t: TFunction;
+  format: Format;
+  rules: Profile;
+}
+
+const LONG_AFTER_MS = 15 * 60_000;
+
+/** Storage, blending or transfer: the waste still has to go somewhere else. */
+export const isInterimTreatment = (rules: Profile, code: string | null | undefined): boolean =>
+  rules.treatmentCodes.some(({ value, interim }) => interim && value === code);
+
+export function treatmentName(treatment: string, code: string | null | undefined, t: TFunction): string {
+  const name = t(TREATMENT_LABELS[treatment as Treatment]);
+  return code ? `${name} (${code})` : name;
+}
+
+function headings(t: TFunction): Record<EventType, [string, Tone]> {
+  return {
+    requested: [t('Pickup requested'), 'done'],
+    scheduled: [t('Pickup scheduled'), 'done'],
+    unscheduled: [t('Taken off the route'), 'waiting'],
+    skipped: [t('Not collected'), 'refused'],
+    cancelled: [t('Request cancelled'), 'neutral'],
+    collected: [t('Collected at the site'), 'done'],
+    in_transit: [t('Left for the facility'), 'done'],
+    received: [t('Received at the facility'), 'done'],
+    set_aside: [t('An earlier receipt was set aside'), 'waiting'],
+    rejected: [t('Rejected by the facility'), 'refused'],
+    disposed: [t('Treatment recorded'), 'done'],
+    rejection_settled: [t('Where the rejected waste went'), 'done'],
+    corrected: [t('Correction accepted'), 'waiting'],
+  };
+}
+
+function flagNames(t: TFunction): Record<EventFlag, string> {
+  return {
+    clock_ahead: t("The device's clock was ahead"),
+    clock_behind: t("The device's clock was behind"),
+    site_moved: t('The site was moved after planning'),
+    on_behalf: t("On the generator's behalf"),
+    imported: t("Imported from a driver's file"),
+  };
+}
+
+function correctionLine({ details: { correction } }: BatchEvent, batch: BatchDetail, { t, format }: TimelineWords) {
+  if (!correction) return null;
+  const weighed = (qty: string) => format.quantity(qty, batch.unitReceived ?? batch.unit);
+  const fields: Record<string, [string, (value: string) => string]> = {
+    qtyCollected: [t('Collected'), (qty) => format.quantity(qty, batch.unit)],
+    qtyReceived: [t('Received'), weighed],
+    qtyRejected: [t('Rejected'), weighed],
+    treatment: [t('Treatment'), (value) => treatmentName(value, null, t)],
+    treatmentCode: [t('Treatment code'), String],
+  };
+  const [label, show] = fields[correction.field] ?? [correction.field, String];
+  const [before, after] = [correction.oldValue, correction.newValue].map((value) => (value ? show(value) : '—'));
+  return `${label}: ${before} → ${after}`;
+}
+
+/** The note of a collection away from its site says the same as its fields, in English only. */
+function noteLines({ note, locationReason, distanceM, lat }: BatchEvent, { t, format }: TimelineWords) {
+  if (!locationReason) return [note];
+  const place =
+    lat === null || distanceM === null
+      ? t('No position was recorded')
+      : t('Recorded {{distance}} m from the site', { distance: format.number(distanceM) });
+  return [place, t('Reason: {{reason}}', { reason: locationReason })];
+}
+
+function linesOf(event: BatchEvent, batch: BatchDetail, words: TimelineWords): string[] {
+  const { t, format, rules } = words;
+  const { qty, unit, allocated, weighbridge, date, treatment, treatmentCode } = event.details;
+  const quantity = qty && unit && format.quantity(qty, unit);
+  return [
+    date && t('For {{date}}', { date: format.date(date) }),
+    allocated ? t('{{quantity}}, allocated from the weight of the whole load', { quantity }) : quantity,
+    weighbridge && t('Weighbridge ticket {{ticket}}', { ticket: weighbridge.ticketNo }),
+    treatment && treatmentName(treatment, treatmentCode, t),
+    isInterimTreatment(rules, treatmentCode) && t('This is an interim step, not final disposal.'),
+    correctionLine(event, batch, words),
+    ...noteLines(event, words),
+  ].filter((line): line is string => Boolean(line));
+}
+
+export function batchTimeline(batch: BatchDetail, words: TimelineWords): TimelineEntry[] {
+  const { t, format } = words;
+  const [titles, flags] = [headings(t), flagNames(t)];
+  const setAside = new Set(batch.events.flatMap((e) => (e.type === 'set_aside' ? [e.details.receiptId] : [])));
+  return inTimelineOrder(batch.events).map((event) => {
+    const { id, type, at, recordedAt, lat, lng, photos, photoCount } = event;
+    const [title, tone] = titles[type];
+    const isSetAside = type !== 'set_aside' && setAside.has(event.details.receiptId ?? id);
+    return {
+      id,
+      type,
+      title,
+      tone: isSetAside ? 'neutral' : tone,
+      at,
+      when: format.dateTime(at),
+      actor: event.actorName,
+      lines: linesOf(event, batch, words),
+      flags: [...event.flags.map((flag) => flags[flag]), ...(isSetAside ? [t('Set aside: does not count')] : [])],
+      point: lat === null || lng === null ? null : { lat, lng },
+      photos,
+      photoNote:
+        photos.length < photoCount
+          ? t('{{received}} of {{count}} photos received', {
+              received: photos.length,
+              count: photoCount,
+              defaultValue_one: '{{received}} of {{count}} photo received',
+            })
+          : null,
+      arrivedNote:
+        Date.parse(recordedAt) - Date.parse(at) > LONG_AFTER_MS
+          ? t('This record arrived on {{time}}', { time: format.dateTime(recordedAt) })
+          : null,
+    };
+  });
+}
