@@ -1,36 +1,38 @@
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-import { pino } from 'pino';
 import { createApp } from './app';
-import type { Config } from './config';
+import { dataPaths, type Config } from './config';
 import type { Context } from './context';
 import { migrate } from './db/migrate';
-import { openPostgres, openSqlite } from './db/open';
+import { openDatabase } from './db/open';
 import { diskFiles } from './gateways/files';
-import { localBus } from './gateways/live';
+import { localBus, type LiveBus } from './gateways/live';
 import { createMailer } from './gateways/mail';
+import { postgresBus } from './gateways/postgresBus';
 import { loadSigningKey } from './gateways/signingKey';
+import { createLog } from './log';
+import { startAccountUpkeep } from './services/accounts/upkeep';
+
+/** How long requests in progress get to finish at shutdown. */
+const DRAIN_MS = 20_000;
 
 export async function openContext(config: Config, overrides: Partial<Context> = {}): Promise<Context> {
-  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const log = overrides.log ?? pino();
-  const db =
-    overrides.db ??
-    (config.databaseUrl
-      ? openPostgres(config.databaseUrl, log)
-      : openSqlite(path.join(config.dataDir, 'waste.sqlite')));
+  const paths = dataPaths(config);
+  mkdirSync(paths.files, { recursive: true, mode: 0o700 });
+  const log = overrides.log ?? createLog();
+  const db = overrides.db ?? openDatabase(config, log);
   await migrate(db);
   return {
     config,
     db,
     log,
     clock: () => new Date(),
-    files: diskFiles(path.join(config.dataDir, 'files')),
+    files: diskFiles(paths.files),
     mailer: createMailer(config),
-    live: localBus(),
-    signingKey: loadSigningKey(config.dataDir),
+    live: config.databaseUrl ? await postgresBus(config.databaseUrl, log) : localBus(),
+    signingKey: await loadSigningKey(paths.signingKey),
     ...overrides,
   };
 }
@@ -42,18 +44,34 @@ export async function closeContext({ live, db }: Context): Promise<void> {
 
 export interface Listening {
   port: number;
-  close(): Promise<void>;
+  /** Takes no more connections, ends the streams, and waits for the requests in progress. */
+  close(drainMs?: number): Promise<void>;
+}
+
+async function drain(server: Server, live: LiveBus, drainMs: number): Promise<void> {
+  const closed = once(server.close(), 'close');
+  // A busy connection is never idle, so its next reply ends it.
+  server.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
+  const sweep = setInterval(() => {
+    live.dropListeners();
+    server.closeIdleConnections();
+  }, 20);
+  const deadline = setTimeout(() => server.closeAllConnections(), drainMs);
+  await closed;
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }
 
 export async function listen(context: Context, builtDir: string): Promise<Listening> {
-  const server = createApp(context, builtDir).listen(context.config.port, context.config.host);
-  await once(server, 'listening');
+  // Longer than proxies keep an idle connection, or they would reuse one just as it closes.
+  const server = createServer({ keepAliveTimeout: 75_000 }, createApp(context, builtDir));
+  await once(server.listen({ port: context.config.port, host: context.config.host, backlog: 4096 }), 'listening');
+  const stopUpkeep = startAccountUpkeep(context);
   return {
     port: (server.address() as AddressInfo).port,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
+    close(drainMs = DRAIN_MS) {
+      stopUpkeep();
+      return drain(server, context.live, drainMs);
     },
   };
 }

@@ -1,15 +1,56 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { dataPaths, type Config } from '../config';
 import type { Db } from './tables';
+
+/** A transaction that reads and then writes fails at once if another process wrote in between. This one waits. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+function cachingStatements(database: Sqlite.Database): SqliteDatabase {
+  // Sized by the SQL's length, so that the one-off statements of a big insert cannot fill memory.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 1_000_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+}
 
 export function openSqlite(file: string): Db {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  // A backup's snapshot lets the log grow; this gives the space back afterwards.
+  database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+  const config = { database: cachingStatements(database) };
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) });
+  return new Kysely({ dialect });
 }
 
 export function openPostgres(connectionString: string, log: Logger): Db {
@@ -17,7 +58,21 @@ export function openPostgres(connectionString: string, log: Logger): Db {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 20_000,
+    // A server that vanishes in the middle of a write must not keep its organisation locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'));
+  // A connection that is lost between two statements would end the process. Its next statement reports the loss.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+export const openDatabase = (config: Config, log: Logger): Db =>
+  config.databaseUrl ? openPostgres(config.databaseUrl, log) : openSqlite(dataPaths(config).sqlite);
+
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;

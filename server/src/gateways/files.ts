@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sha256 } from '../hashing';
 
@@ -11,11 +11,36 @@ export interface FileStore {
   pathOf(key: string): string;
 }
 
-async function syncFolder(folder: string): Promise<void> {
+export const isFileKey = (key: string): boolean => /^[0-9a-f]{2}\/[0-9a-f]{64}\.\w+$/.test(key);
+
+export async function syncFolder(folder: string): Promise<void> {
   // Windows cannot open a folder, and needs no such step.
   if (process.platform === 'win32') return;
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());
+}
+
+/**
+ * Writes a private file that is whole or absent whenever the power fails.
+ * With `replace: false`, it rejects with EEXIST if the file is there.
+ */
+export async function writeDurably(
+  file: string,
+  content: Buffer | AsyncIterable<Buffer>,
+  { replace = true } = {},
+): Promise<void> {
+  const folder = path.dirname(file);
+  const partial = `${file}.${randomUUID()}.partial`;
+  if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(path.dirname(folder));
+  try {
+    await writeFile(partial, content, { mode: 0o600, flush: true });
+    await (replace ? rename : link)(partial, file);
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw error;
+  }
+  if (!replace) await rm(partial);
+  await syncFolder(folder);
 }
 
 export function diskFiles(root: string): FileStore {
@@ -26,18 +51,16 @@ export function diskFiles(root: string): FileStore {
     async put(content, extension) {
       const hash = sha256(content);
       const key = `${hash.slice(0, 2)}/${hash}.${extension}`;
-      const folder = path.dirname(pathOf(key));
-      const partial = path.join(folder, `${randomUUID()}.partial`);
-      if (await mkdir(folder, { recursive: true, mode: 0o700 })) await syncFolder(root);
-      try {
-        await writeFile(partial, content, { mode: 0o600, flush: true });
-        await rename(partial, pathOf(key));
-      } catch (error) {
-        await rm(partial, { force: true });
-        throw error;
-      }
-      await syncFolder(folder);
+      await writeDurably(pathOf(key), content);
       return key;
     },
   };
+}
+
+/** The key of every stored file, read one folder at a time. */
+export async function* fileKeys(root: string): AsyncGenerator<string> {
+  for (const folder of await readdir(root)) {
+    if (!/^[0-9a-f]{2}$/.test(folder)) continue;
+    yield* (await readdir(path.join(root, folder))).map((name) => `${folder}/${name}`).filter(isFileKey);
+  }
 }

@@ -1,27 +1,38 @@
 import type { ErrorRequestHandler } from 'express';
-import { MulterError } from 'multer';
 import type { Logger } from 'pino';
-import { ApiError, invalid } from '../errors';
+import { ApiError, invalid, notFound } from '../errors';
+import { isDatabaseLost, isDiskFull } from '../operatorError';
 
-const tooLarge = () => new ApiError(413, 'too_large', 'This is too large');
+export const tooLarge = () => new ApiError(413, 'too_large', 'This is too large');
+export const unreadable = () => invalid({ body: 'The request could not be read' });
 
-function toApiError(error: unknown): ApiError | null {
+function toRefusal(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
-  if (error instanceof MulterError)
-    return error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : invalid({ [error.field ?? 'body']: error.message });
   // Express and its body parsers mark the client's mistakes with a 4xx status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
+  if (status === 404) return notFound();
   if (status === 413) return tooLarge();
-  return status >= 400 && status < 500 ? invalid({ body: 'The request could not be read' }) : null;
+  return status >= 400 && status < 500 ? unreadable() : null;
+}
+
+/** Phones keep a record and send it again after any of these. */
+function toFailure(error: unknown): ApiError {
+  if (isDiskFull(error)) return new ApiError(507, 'disk_full', "The server's disk is full. Try again later");
+  if (isDatabaseLost(error))
+    return new ApiError(503, 'unavailable', 'The server cannot reach its database. Try again in a moment');
+  return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again');
 }
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (error: unknown, req, res, _next) => {
-    const known = toApiError(error);
-    if (!known) log.error({ err: error, method: req.method, route: req.route?.path }, 'A request failed');
+    const refusal = toRefusal(error);
+    // The route's pattern is logged, not the address, which may hold a token.
+    if (!refusal) log.error({ err: error, method: req.method, route: req.route?.path }, 'A request failed');
     if (res.headersSent) return void res.destroy();
-    const { status, body } =
-      known ?? new ApiError(500, 'server_error', 'Something went wrong on the server. Try again');
-    res.status(status).json({ error: body });
+    const { status, body } = refusal ?? toFailure(error);
+    // A download may have described itself before it failed.
+    for (const header of ['Content-Disposition', 'Content-Encoding', 'ETag']) res.removeHeader(header);
+    if (status === 503) res.set('Retry-After', '5');
+    res.status(status).type('json').set('Cache-Control', 'no-store').json({ error: body });
   };
 }

@@ -4,6 +4,7 @@ import type { Caller, Context } from '../context';
 import type { Handlers, Http } from '../controllers/handler';
 import { forbidden, found, notFound, parse } from '../errors';
 import { authenticate } from '../middleware/authenticate';
+import { limitRate } from '../middleware/limitRate';
 import { readBody } from '../middleware/readBody';
 import { accountRoutes } from './account';
 import { dashboardRoutes } from './dashboard';
@@ -49,10 +50,19 @@ function run(context: Context, name: EndpointName, endpoint: Endpoint): RequestH
 export function apiRouter(context: Context): Router {
   const router = Router();
   const signedIn = authenticate(context);
-  for (const name of Object.keys(handlers) as EndpointName[]) {
+  const limited = limitRate(context.config.rateLimitPerMinute);
+
+  function guardsOf({ access, method, path }: Endpoint): RequestHandler[] {
+    if (access !== 'public') return [signedIn, limited, allow(access)];
+    // Sign-in has a throttle of its own, and phones and proxies poll the health check from shared addresses.
+    return method === 'get' && path !== endpoints.health.path ? [limited] : [];
+  }
+
+  // A fixed path, such as /routes/check, goes before any that would read its last word as an id.
+  const hasId = (name: EndpointName) => Number(endpoints[name].path.includes(':id'));
+  for (const name of (Object.keys(handlers) as EndpointName[]).sort((a, b) => hasId(a) - hasId(b))) {
     const endpoint: Endpoint = endpoints[name];
-    const guards = endpoint.access === 'public' ? [] : [signedIn, allow(endpoint.access)];
-    router[endpoint.method](endpoint.path, ...guards, ...readBody(endpoint), run(context, name, endpoint));
+    router[endpoint.method](endpoint.path, ...guardsOf(endpoint), ...readBody(endpoint), run(context, name, endpoint));
   }
   router.use((_req, _res, next) => next(notFound()));
   return router;

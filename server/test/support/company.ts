@@ -33,7 +33,7 @@ export async function createCompany(server, given: Record<string, object> = {}) 
   };
   const admin = await signedIn(
     await server.anonymous.post('/setup', {
-      token: tokenOf(await createSetupLink(server.context)),
+      token: tokenOf(await (server.context ? createSetupLink(server.context) : server.setupLink())),
       organization: {
         name: 'Northern Haulage',
         taxId: 'GB100200300',
@@ -101,7 +101,7 @@ export async function createCompany(server, given: Record<string, object> = {}) 
   const operator = await addUser('disposal', { name: 'Olu Operator', facilityId: facility.id });
   const customer = await addUser('generator', { name: 'Gwen Generator', generatorId: generator.id });
 
-  const today = () => new Intl.DateTimeFormat('en-CA', { timeZone: 'Europe/London' }).format(server.context.clock());
+  const today = () => new Intl.DateTimeFormat('en-CA', { timeZone: 'Europe/London' }).format(server.context?.clock());
   const request = (more: object = {}, by = admin) =>
     by.post('/requests', {
       siteId: site.id,

@@ -35,7 +35,7 @@ export async function startServer(settings: Record<string, string> = {}) {
     setTime: (instant: string) => void (offset = Date.parse(instant) - Date.now()),
     passTime: (ms: number) => void (offset += ms),
     async stop() {
-      await listening.close();
+      await listening.close(0);
       await closeContext(server.context);
     },
     /** After `stop`: the same data on the same port. */

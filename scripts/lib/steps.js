@@ -1,0 +1,49 @@
+import { ensureChromium } from './chromium.js';
+import { EXPO_ENV, run } from './run.js';
+
+// A step gets `output` (where to print) and `report` (a file for its runner's results). `count` reads that file.
+
+const tool = (command, options) => ({ start: ({ output }) => run(command, { ...options, output }) });
+
+const countTests = (results) => ({ passed: results.numPassedTests, failed: results.numFailedTests });
+const vitest = (command, env) => ({
+  start: ({ output, report }) =>
+    run(`${command} --reporter=default --reporter=json --outputFile.json="${report}"`, { env, output }),
+  count: countTests,
+});
+
+const PROJECTS = ['core', 'frontend', 'server', 'web', 'client', 'bench'];
+
+/** What `npm test` runs. The longest come first, so that two lanes end together. `needs` names the builds. */
+export const EVERYDAY = {
+  browser: {
+    needs: ['server', 'web', 'app'],
+    async start({ output, report }) {
+      const env = { CHROMIUM_PATH: await ensureChromium(), PLAYWRIGHT_JSON_OUTPUT_FILE: report };
+      await run('playwright test --reporter=list,json', { env, output });
+    },
+    count: ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
+  },
+  api: { needs: ['server'], ...vitest('vitest run') },
+  phone: {
+    start: ({ output, report }) => run(`jest --json --outputFile="${report}"`, { cwd: 'client', output }),
+    count: countTests,
+  },
+  types: tool(PROJECTS.map((project) => `tsc -p ${project}`).join(' && ')),
+  lint: tool('eslint . && prettier --check --log-level warn .'),
+};
+
+/** What `npm test -- all` adds. These need PostgreSQL's server programs, and `regulators` needs ../shared. */
+export const THOROUGH = {
+  postgres: { needs: ['server'], ...vitest('vitest run server/test', { TEST_DATABASE: 'postgres' }) },
+  durability: { needs: ['server'], ...vitest('vitest run --config server/operations/vitest.config.ts durability') },
+  package: {
+    needs: ['server', 'web', 'app'],
+    ...vitest('vitest run --config server/operations/vitest.config.ts package/tarball'),
+  },
+  regulators: vitest('npm run --silent test:regulators --'),
+  bundles: tool('expo export --platform ios --platform android --no-bytecode --output-dir dist', {
+    cwd: 'client',
+    env: EXPO_ENV,
+  }),
+};

@@ -1,0 +1,60 @@
+import type { Config } from '../config';
+import type { Context } from '../context';
+import { codeOf, OperatorError } from '../operatorError';
+import { createSetupLink, hasOrganization } from '../services/accounts/firstSetup';
+import { closeContext, listen, openContext } from '../start';
+
+/** The bundle sits beside the built website and phone app. */
+const BUILT_DIR = import.meta.dirname;
+
+function explainListening(error: unknown, { host, port }: Config): unknown {
+  const code = codeOf(error);
+  if (code === 'EADDRINUSE')
+    return new OperatorError(`Port ${port} is in use. Stop what is using it, or set PORT to another port.`);
+  if (code === 'EACCES')
+    return new OperatorError(`This user may not listen on port ${port}. Set PORT to 1024 or more.`);
+  if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN', 'EINVAL'].includes(code))
+    return new OperatorError(`HOST must be an address of this machine, and ${host} is not.`);
+  return error;
+}
+
+/** Serves until SIGINT or SIGTERM, then drains. `greeting` gives the lines to print once the server is up. */
+export async function serveUntilStopped(context: Context, greeting: () => Promise<string[]>): Promise<void> {
+  const { config } = context;
+  const listening = await listen(context, BUILT_DIR).catch((error: unknown) => {
+    throw explainListening(error, config);
+  });
+  // The listeners stay, since npm passes on a Ctrl+C that the terminal has already delivered.
+  const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  // PORT=0 asks the system for a port, which is known only now.
+  config.publicUrl = config.publicUrl.replace(/:0$/, `:${listening.port}`);
+  const lines = [
+    `Listening on ${config.host} port ${listening.port}. Data is in ${config.dataDir}`,
+    `  Website    ${config.publicUrl}/`,
+    `  Phone app  ${config.publicUrl}/app/`,
+    ...(await greeting()),
+  ];
+  console.log(lines.join('\n'));
+
+  await stopped;
+  console.log('Finishing the requests in progress, then stopping.');
+  await listening.close();
+  await closeContext(context);
+}
+
+const inviteToSetUp = async (context: Context) =>
+  `Open this link to create an organisation and its first admin. It works once.\n  ${await createSetupLink(context)}`;
+
+export async function serve(config: Config): Promise<void> {
+  const context = await openContext(config);
+  await serveUntilStopped(context, async () => [
+    ...(config.smtpUrl ? [] : ['SMTP_URL is not set, so mail is not sent. It is written to DATA_DIR/mail.']),
+    ...((await hasOrganization(context)) ? [] : ['', await inviteToSetUp(context)]),
+  ]);
+}
+
+export async function newOrganization(config: Config): Promise<void> {
+  const context = await openContext(config);
+  console.log(await inviteToSetUp(context));
+  await closeContext(context);
+}

@@ -1,0 +1,86 @@
+import { gunzipSync } from 'node:zlib';
+import { dataPaths, type Config } from '../../config';
+import { LATEST_SCHEMA, migrateTo, refuseNewer, schemaVersion } from '../../db/migrate';
+import type { Db } from '../../db/tables';
+import { diskFiles, isFileKey, writeDurably } from '../../gateways/files';
+import {
+  allowLongPauses,
+  dropAllTables,
+  hasOrganizations,
+  listTables,
+  loadRows,
+  refreshStatistics,
+  type Row,
+} from '../../models/wholeDatabase';
+import { OperatorError } from '../../operatorError';
+import { readArchive } from './archive';
+import { ENTRY, fileKeyOf, header, tableOf, type Header, type Progress, type Totals } from './layout';
+
+/** Reads the whole backup and changes nothing. */
+export async function checkBackup(file: string, progress: Progress): Promise<Header> {
+  const totals = { rows: 0, files: 0, bytes: 0 };
+  let first: Buffer | undefined;
+  for await (const { name, content } of readArchive(file)) {
+    if (name === ENTRY.header) first = content;
+    if (fileKeyOf(name)) totals.files += 1;
+    totals.bytes += content.length;
+    progress('Checking', totals);
+  }
+  const found = header.safeParse(first && JSON.parse(first.toString())).data;
+  if (!found) throw new OperatorError(`${file} is not a backup of waste-tracking. Nothing was restored.`);
+  refuseNewer(found.schema, 'backup');
+  return found;
+}
+
+async function makeRoom(tx: Db, overwrite: boolean): Promise<void> {
+  if ((await schemaVersion(tx)) === 0) {
+    if ((await listTables(tx)).length === 0) return;
+    throw new OperatorError("This database holds another program's tables. Restore into an empty one.");
+  }
+  if (!overwrite && (await hasOrganizations(tx))) {
+    throw new OperatorError(
+      'This database already holds records. Nothing was changed. Restore into an empty DATA_DIR or database, ' +
+        'or stop the servers and add --overwrite to replace the records.',
+    );
+  }
+  await dropAllTables(tx);
+}
+
+/**
+ * Restores a backup that `checkBackup` has passed. The database changes in one transaction, which commits only after
+ * the files are on disk. Files are named by their content, so those of a restore that failed harm nothing.
+ */
+export async function restore(
+  db: Db,
+  config: Config,
+  { file, schema, overwrite }: { file: string; schema: number; overwrite: boolean },
+  progress: Progress,
+): Promise<Totals> {
+  const paths = dataPaths(config);
+  const files = diskFiles(paths.files);
+  const totals = { rows: 0, files: 0, bytes: 0 };
+  let signingKey: Buffer | undefined;
+
+  await db.transaction().execute(async (tx) => {
+    await allowLongPauses(tx);
+    await makeRoom(tx, overwrite);
+    await migrateTo(tx, schema);
+    for await (const { name, content } of readArchive(file)) {
+      const [table, key] = [tableOf(name), fileKeyOf(name)];
+      if (table) {
+        const rows = JSON.parse(gunzipSync(content).toString()) as Row[];
+        await loadRows(tx, table, rows);
+        totals.rows += rows.length;
+      } else if (key && isFileKey(key)) {
+        await writeDurably(files.pathOf(key), content);
+        totals.files += 1;
+      } else if (name === ENTRY.signingKey) signingKey = content;
+      totals.bytes += content.length;
+      progress('Restoring', totals);
+    }
+    await migrateTo(tx, LATEST_SCHEMA);
+  });
+  if (signingKey) await writeDurably(paths.signingKey, signingKey);
+  await refreshStatistics(db);
+  return totals;
+}
