@@ -9,7 +9,9 @@ function NotLoaded({ onFailed }: GoogleMapProps) {
   useEffect(onFailed, [onFailed]);
   return null;
 }
-const GoogleMap = lazy<ComponentType<GoogleMapProps>>(() => import('./map/GoogleMap').catch(() => ({ default: NotLoaded })));
+const GoogleMap = lazy<ComponentType<GoogleMapProps>>(() =>
+  import('./map/GoogleMap').catch(() => ({ default: NotLoaded })),
+);
 
 /** Google's map where the server has a key. Without one, or until tiles come, a drawing above the list of pins. */
 export function MapView(props: MapProps) {

@@ -1,0 +1,22 @@
+import { Box, Typography } from '@mui/material';
+
+export const PRODUCT_NAME = 'Waste Tracking';
+
+/** The mark and the product's name, in the colour of the text around it. */
+export function Brand({ detail }: { detail?: string }) {
+  return (
+    <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.5, minWidth: 0 }}>
+      <img src="/favicon.svg" alt="" width={40} height={40} />
+      <Box sx={{ minWidth: 0 }}>
+        <Typography sx={{ fontSize: 18, fontWeight: 800, letterSpacing: '-0.02em', lineHeight: 1.25 }}>
+          {PRODUCT_NAME}
+        </Typography>
+        {detail && (
+          <Typography noWrap title={detail} sx={{ fontSize: 13, opacity: 0.75 }}>
+            {detail}
+          </Typography>
+        )}
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,156 @@
+import { Box, Button } from '@mui/material';
+import { useWindowVirtualizer } from '@tanstack/react-virtual';
+import type { Failure } from '@waste/frontend';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type MouseEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, useNavigate } from 'react-router';
+import { colors, unseen } from '../styles/theme';
+import { Empty, Failed, FailureAlert, Loading, type EmptyProps } from './states';
+import { ROW_GAP, Table } from './tableStyle';
+
+export interface Column<Row> {
+  heading: string;
+  cell: (row: Row) => ReactNode;
+  /** Columns without a width share what is left. */
+  width?: number | string;
+  align?: 'right';
+  /** For a column of buttons: the heading is only read out. */
+  hideHeading?: boolean;
+}
+
+/** What `useList` gives. Rows that are all at hand need only `items`. */
+export interface Rows<Row> {
+  items: Row[] | undefined;
+  failure?: Failure;
+  isFetching?: boolean;
+  hasMore?: boolean;
+  loadMore?: () => void;
+  refetch?: () => unknown;
+}
+
+interface Props<Row> {
+  label: string;
+  list: Rows<Row>;
+  columns: Column<Row>[];
+  /** Makes the first cell a link, and the whole row open it. */
+  rowLink?: (row: Row) => string;
+  empty: EmptyProps;
+}
+
+/** A cell's main words over a quieter line. */
+export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode }) {
+  return (
+    <>
+      <div style={{ fontWeight: 600 }}>{main}</div>
+      {detail && <div style={{ fontSize: 13, color: colors.secondText }}>{detail}</div>}
+    </>
+  );
+}
+
+/** Only the rows near the screen are in the document, so a list of thousands scrolls like a short one. */
+function useVisibleRows(items: { id: string }[]) {
+  const bodyRef = useRef<HTMLTableSectionElement>(null);
+  const [scrollMargin, setScrollMargin] = useState(0);
+  useLayoutEffect(() => {
+    if (bodyRef.current) setScrollMargin(Math.round(bodyRef.current.getBoundingClientRect().top + scrollY));
+  }, [items]);
+  const virtualizer = useWindowVirtualizer({
+    count: items.length,
+    estimateSize: () => 62,
+    getItemKey: useCallback((i: number) => items[i]?.id ?? i, [items]),
+    gap: ROW_GAP,
+    overscan: 10,
+    scrollMargin,
+    useFlushSync: false,
+  });
+  const visible = virtualizer.getVirtualItems();
+  return {
+    bodyRef,
+    visible,
+    measure: virtualizer.measureElement,
+    above: (visible[0]?.start ?? scrollMargin) - scrollMargin,
+    below: virtualizer.getTotalSize() - ((visible.at(-1)?.end ?? scrollMargin) - scrollMargin),
+  };
+}
+
+const Spacer = ({ height }: { height: number }) =>
+  height > ROW_GAP && <tr aria-hidden style={{ height: height - ROW_GAP }} />;
+
+function Grid<Row extends { id: string }>({ label, list, items, columns, rowLink }: Props<Row> & { items: Row[] }) {
+  const navigate = useNavigate();
+  const { bodyRef, visible, measure, above, below } = useVisibleRows(items);
+  const { hasMore, loadMore, failure } = list;
+  const isNearEnd = visible.at(-1)?.index === items.length - 1;
+  useEffect(() => {
+    if (isNearEnd && !failure) loadMore?.();
+  }, [isNearEnd, failure, loadMore]);
+
+  function open({ target, currentTarget }: MouseEvent, to: string) {
+    // React also bubbles clicks from a cell's menus and dialogs, which lie outside the row.
+    const isOnRow = target instanceof Element && currentTarget.contains(target) && !target.closest('a, button, input');
+    if (isOnRow && getSelection()?.type !== 'Range') void navigate(to);
+  }
+
+  return (
+    <Table aria-label={label} aria-rowcount={hasMore ? -1 : items.length + 1}>
+      <thead>
+        <tr aria-rowindex={1}>
+          {columns.map(({ heading, width, align, hideHeading }) => (
+            <th key={heading} scope="col" data-align={align} style={{ width }}>
+              <span style={hideHeading ? unseen : undefined}>{heading}</span>
+            </th>
+          ))}
+        </tr>
+      </thead>
+      <tbody ref={bodyRef}>
+        <Spacer height={above} />
+        {visible.map(({ index, key }) => {
+          const row = items[index] as Row;
+          const to = rowLink?.(row);
+          return (
+            <tr
+              key={key}
+              ref={measure}
+              data-index={index}
+              aria-rowindex={index + 2}
+              data-opens={to}
+              onClick={(event) => to && open(event, to)}
+            >
+              {columns.map(({ heading, cell, align, hideHeading }, i) => (
+                <td key={heading} data-label={hideHeading ? undefined : heading} data-align={align}>
+                  {to && i === 0 ? (
+                    <Link to={to} className="opener">
+                      {cell(row)}
+                    </Link>
+                  ) : (
+                    cell(row)
+                  )}
+                </td>
+              ))}
+            </tr>
+          );
+        })}
+        <Spacer height={below} />
+      </tbody>
+    </Table>
+  );
+}
+
+/** A paged list with its loading, empty and failed states. It fetches the next page as the end comes near. */
+export function DataTable<Row extends { id: string }>(props: Props<Row>) {
+  const { t } = useTranslation();
+  const { items, failure, refetch, hasMore, loadMore, isFetching } = props.list;
+  if (!items) return failure ? <Failed failure={failure} onRetry={refetch} /> : <Loading />;
+  if (items.length === 0) return <Empty {...props.empty} />;
+  return (
+    <Box sx={{ containerType: 'inline-size', position: 'relative' }}>
+      <Grid {...props} items={items} />
+      <FailureAlert failure={failure} onRetry={refetch} />
+      {hasMore && (
+        <Button fullWidth loading={isFetching} onClick={loadMore}>
+          {t('Show more')}
+        </Button>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,4 @@
+import type { RouteObject } from 'react-router';
+
+/** Each is made by `page` of layout/page. */
+export const planningRoutes: RouteObject[] = [];
