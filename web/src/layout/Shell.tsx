@@ -1,14 +1,17 @@
 import { Box, Drawer, Link, useMediaQuery } from '@mui/material';
+import { LiveProvider } from '@waste/frontend';
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { TitleSlot } from '../components/Page';
 import { Loading } from '../components/states';
+import { useBrowserState } from '../hooks/useBrowserState';
 import { useUsage } from '../hooks/useUsage';
 import { colors, SIDEBAR_WIDTH } from '../styles/theme';
 import { Header } from './Header';
 import { Sidebar } from './Sidebar';
 
+const streamFetch = fetch.bind(window);
 const sidebarPaper = { width: SIDEBAR_WIDTH, bgcolor: colors.sidebar, color: colors.onAction, border: 0 };
 const skipLink = {
   position: 'fixed',
@@ -27,9 +30,10 @@ export default function Shell() {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [titleSlot, setTitleSlot] = useState<HTMLElement | null>(null);
   const closeMenu = () => setMenuOpen(false);
+  const browser = useBrowserState();
   useUsage();
   return (
-    <>
+    <LiveProvider fetch={streamFetch} {...browser}>
       <Link href="#content" sx={skipLink}>
         {t('Skip to content')}
       </Link>
@@ -53,6 +57,6 @@ export default function Shell() {
           )}
         </Box>
       </Box>
-    </>
+    </LiveProvider>
   );
 }
