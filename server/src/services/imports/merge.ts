@@ -55,9 +55,9 @@ export async function startMerge<List extends Imported>(
     if (inUse.length > 1)
       return refuse({ [rules.namedBy]: 'Several stored records have this name. Rename or archive all but one' });
     const [before, earlier] = [inUse[0] ?? alike[0], entries.get(key)];
-    const base: Item | undefined = earlier?.item ?? before;
+    const base = earlier?.item ?? before;
     const given = base ? { ...input, [rules.namedBy]: undefined } : {};
-    const changes = changesTo<Item>(base ?? fresh, given);
+    const changes = changesTo(base ?? fresh, given);
     const item = { ...(base ?? fresh), ...changes } as Item;
 
     const clash = earlier && Object.keys(changes).find((name) => Reflect.get(earlier.item, name) !== '');

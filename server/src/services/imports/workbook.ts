@@ -10,7 +10,7 @@ const MAX = { parts: 1000, unpackedBytes: 50 * 1024 * 1024, cells: 3_000_000, ro
 
 const tooBig = () => bigFile('The workbook is too large once unpacked. Save the one sheet as CSV UTF-8');
 
-const ADDRESS = /\br\s*=\s*["']([^"']{0,20})["']?((?:\s[\w:]{1,40}="[\w.:]{0,40}"){0,20}\s?\/>)?/g;
+const ADDRESS = /(?<!xmlns:)\br\s*=\s*["']([^"']{0,20})["']?((?:\s[\w:]{1,40}="[\w.:]{0,40}"){0,20}\s?\/>)?/g;
 
 /** The reader fills the whole rectangle up to the furthest value, however few cells the sheet holds. */
 function areaOf(sheet: string): number {
