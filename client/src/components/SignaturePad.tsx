@@ -1,0 +1,78 @@
+import { PAD, PAD_VIEW_BOX, type SignaturePadProps } from '@waste/frontend';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { makeStyles, RADIUS, useColors } from '../styles/theme';
+import { Button } from './Button';
+import { FieldFrame } from './fields/FieldFrame';
+import { InkSurface } from './InkSurface';
+import { Text } from './Text';
+
+/** Controlled: it always draws `value`, so strokes survive a rotation, a remount and a restored draft. */
+export function SignaturePad({ label, declaration, covers = [], error, ...ink }: SignaturePadProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+
+  return (
+    <FieldFrame label={label} error={error}>
+      {(!!declaration || covers.length > 0) && (
+        <View style={styles.statement}>
+          {covers.map((line, i) => (
+            <Text key={i} variant="label">
+              {line}
+            </Text>
+          ))}
+          {!!declaration && <Text variant="second">{declaration}</Text>}
+        </View>
+      )}
+      <View style={[styles.frame, !!error && styles.wrong]}>
+        <View
+          role="img"
+          aria-label={label}
+          style={styles.pad}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <View style={styles.baseline} />
+          <Svg width="100%" height="100%" viewBox={PAD_VIEW_BOX}>
+            <Path
+              d={ink.value}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={PAD.penWidth}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+          {width > 0 && <InkSurface key={width} width={width} color={colors.text} {...ink} />}
+        </View>
+        <View style={styles.foot}>
+          <Text variant="caption" style={styles.prompt}>
+            {t('Sign above the line')}
+          </Text>
+          <Button small kind="plain" label={t('Clear')} disabled={ink.value === ''} onPress={() => ink.onChange('')} />
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  statement: { gap: 4, padding: 14, borderRadius: RADIUS.field, backgroundColor: colors.field },
+  frame: {
+    // On its side, a phone still shows the whole pad.
+    maxWidth: 480,
+    borderRadius: RADIUS.field,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  wrong: { borderColor: colors.danger },
+  pad: { width: '100%', aspectRatio: PAD.width / PAD.height },
+  baseline: { position: 'absolute', left: 16, right: 16, bottom: '12%', height: 1, backgroundColor: colors.decoration },
+  foot: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16 },
+  prompt: { flex: 1 },
+}));
