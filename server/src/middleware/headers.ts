@@ -75,7 +75,7 @@ export const allowDevelopmentOrigins: RequestHandler = cors<Request>((req, use) 
   use(null, {
     origin: !!host && ['localhost', '127.0.0.1', '[::1]', req.hostname].includes(host),
     allowedHeaders: ['Authorization', 'Content-Type', 'Cache-Control'],
-    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After', 'X-Export-Rounded'],
     maxAge: 600,
   });
 });
