@@ -4,3 +4,4 @@ export * from './fields';
 export * from './formats';
 export * from './profile';
 export * from './rules';
+export * from './pt-BR';

@@ -107,7 +107,7 @@ export const brazil: Profile = {
     ibc: 'IBC',
     loose: 'Loose',
     pallet: 'Pallet',
-    skip: 'Skip',
+    skip: 'Open skip',
     tank: 'Tank',
     other: 'Other container',
   }),

@@ -230,7 +230,7 @@ export const england: Profile = {
     LOO: 'Loose',
     PAL: 'Pallet',
     ROR: 'Roll-on container',
-    SKI: 'Skip',
+    SKI: 'Open skip',
     TAN: 'Tank',
     WBI: 'Wheelie bin',
     CON: 'Other container',

@@ -1,5 +1,5 @@
 import type { DocumentKind, Profile } from '../profile';
-import { atPlanning, baseFields, containerFields } from './common';
+import { atPlanning, baseFields, containerFields, options } from './common';
 
 const manifest: DocumentKind = {
   title: 'Waste manifest',
@@ -31,10 +31,18 @@ export const generic: Profile = {
   ],
   splitBy: [],
   documents: { hazardous: manifest, nonHazardous: manifest },
-  containerTypes: ['Bag', 'Bale', 'Bin', 'Box', 'Drum', 'IBC', 'Loose', 'Pallet', 'Skip', 'Tank'].map((label) => ({
-    value: label.toLowerCase(),
-    label,
-  })),
+  containerTypes: options({
+    bag: 'Bag',
+    bale: 'Bale',
+    bin: 'Bin',
+    box: 'Box',
+    drum: 'Drum',
+    ibc: 'IBC',
+    loose: 'Loose',
+    pallet: 'Pallet',
+    skip: 'Open skip',
+    tank: 'Tank',
+  }),
   treatmentCodes: [],
   deadlines: [{ key: 'close', label: 'Not closed', days: 30, basis: 'product' }],
   retentionYears: null,

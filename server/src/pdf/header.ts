@@ -1,0 +1,115 @@
+import { STATUS_LABELS, STATUS_TONES, type Tone } from '@waste/core';
+import QRCode from 'qrcode';
+import type { Printing } from './printing';
+import { gap, type Content, type Piece } from './sheet';
+import { faceOf } from './text';
+import { colors, styles, toned } from './theme';
+
+const LOGO = { width: 150, height: 30 };
+
+function qrCode({ sheet: { doc }, manifest }: Printing): Piece {
+  const { size, data } = QRCode.create(manifest.verifyUrl, { errorCorrectionLevel: 'M' }).modules;
+  const isDark = (row: number, column: number) => column < size && data[row * size + column] === 1;
+  const runs: string[] = [];
+  for (let row = 0; row < size; row++) {
+    for (let column = 0; column < size; column++) {
+      const start = column;
+      while (isDark(row, column)) column++;
+      if (column > start) runs.push(`${start} ${row} ${column - start} 1 re`);
+    }
+  }
+  return (width) => [
+    {
+      height: width,
+      draw(x, y) {
+        doc
+          .save()
+          .translate(x, y)
+          .scale(width / size);
+        doc.addContent(runs.join('\n')).fill('black').restore();
+        doc.link(x, y, width, width, manifest.verifyUrl);
+      },
+    },
+  ];
+}
+
+function numberAndStatus({ sheet: { doc }, manifest, t, text }: Printing): Piece {
+  const number = manifest.number ?? t('No number yet');
+  const status = t(STATUS_LABELS[manifest.status]).toUpperCase();
+  const tone = STATUS_TONES[manifest.status];
+  const chipStyle = { ...toned(styles.caption, tone), align: 'center' } as const;
+  const chipWidth = faceOf(chipStyle).width(status) * chipStyle.size + 16;
+  const indent = faceOf(styles.number).width(number) * styles.number.size + 9;
+  return (width) => [
+    {
+      height: 17,
+      draw(x, y) {
+        text(number, styles.number)(width)[0]?.draw?.(x, y);
+        doc.roundedRect(x + indent, y, chipWidth, 13.5, 6.75).fill(colors.tones[tone].tint);
+        text(status, chipStyle)(chipWidth)[0]?.draw?.(x + indent, y + 3);
+      },
+    },
+  ];
+}
+
+export function banner({ sheet }: Printing, tone: Tone, content: Content): void {
+  const fill = tone === 'neutral' ? colors.field : colors.tones[tone].tint;
+  sheet.add(sheet.row([{ content }], { padX: 8, padY: 6, card: { fill }, spaceAfter: 6 }));
+}
+
+function standing(printing: Printing): void {
+  const { manifest, t, text, time } = printing;
+  const { voided, status, missingFields } = manifest;
+  if (voided) {
+    const by = t('Made void by {{name}} on {{time}}. Reason: {{reason}}', {
+      name: voided.actorName,
+      time: time(voided.at),
+      reason: voided.reason,
+    });
+    banner(printing, 'refused', [
+      text(t('This manifest is void and covers no movement of waste.'), toned(styles.strong, 'refused')),
+      text(by, toned(styles.body, 'refused')),
+    ]);
+  } else if (status === 'draft' || missingFields.length > 0) {
+    const missing = missingFields.map((field) => `${t(field.label)} (${field.ownerName})`).join('; ');
+    banner(printing, 'waiting', [
+      status === 'draft' && text(t('This is a draft. It has not been issued.'), toned(styles.strong, 'waiting')),
+      missing && text(t('Still missing: {{fields}}', { fields: missing }), toned(styles.body, 'waiting')),
+    ]);
+  }
+}
+
+export function printHeader(printing: Printing, logo: Buffer | null): void {
+  const { sheet, manifest, kind, t, text, time, caption } = printing;
+  const own = printing.fields('manifest', manifest.id, manifest);
+  const drawLogo: Piece | null =
+    logo &&
+    (() => [
+      { height: LOGO.height + 4, draw: (x, y) => void sheet.doc.image(logo, x, y, { fit: [LOGO.width, LOGO.height] }) },
+    ]);
+  const identity = [
+    drawLogo,
+    text(manifest.organization.name, { ...styles.name, color: colors.secondText }),
+    gap(2),
+    text(t(kind.title), styles.title),
+    gap(2),
+    numberAndStatus(printing),
+    ...own.labelled([], { ...styles.strong, size: 9 }),
+  ];
+  const scan = [qrCode(printing), gap(5), text(t('Scan to verify'), { ...styles.note, align: 'center' })];
+  sheet.add(sheet.row([{ share: 6, content: identity }, { content: scan }], { gap: 16, spaceAfter: 6 }));
+
+  standing(printing);
+  banner(printing, 'neutral', [text(t(kind.notice), toned({ ...styles.body, size: 7.5 }, 'neutral'))]);
+
+  const facts = {
+    'Issued on': manifest.issuedAt && time(manifest.issuedAt),
+    'Closed on': manifest.closedAt && time(manifest.closedAt),
+    Plate: printing.fields('vehicle', manifest.vehicle.id, manifest.vehicle).value('plate'),
+    Driver: manifest.driverName,
+  };
+  const cells = Object.entries(facts).map(([label, value]) => ({
+    content: [...caption(t(label)), text(value || '—', styles.strong)],
+  }));
+  sheet.add(sheet.row(cells, { gap: 6, padX: 8, padY: 2, spaceAfter: 6 }));
+}

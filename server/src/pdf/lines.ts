@@ -1,0 +1,156 @@
+import { total, TREATMENT_LABELS, type Amount, type ManifestLine } from '@waste/core';
+import { distinct, lineNumbers, type Printing } from './printing';
+import { gap, type Content, type Piece, type RowLook } from './sheet';
+import { colors, styles, toned, toRight } from './theme';
+
+const SHARES = [5, 30, 13, 17, 17.5, 19.5];
+const ROW: RowLook = { padX: 6, padY: 4.5, rule: colors.border };
+
+const tableRow = ({ sheet }: Printing, columns: Content[], look = ROW) =>
+  sheet.row(
+    SHARES.map((share, i) => ({ share, content: columns[i] ?? [] })),
+    look,
+  );
+
+function receivedCell({ t, text, quantity, number, time, rules }: Printing, line: ManifestLine): Content {
+  const { qtyReceived, unitReceived: unit, qtyRejected, variancePercent } = line;
+  if (!qtyReceived || !unit) return [text('—', toRight(styles.body))];
+  const note = toRight(styles.note);
+  const warning = toned({ ...note, bold: true }, 'waiting');
+  const percent = variancePercent && `${variancePercent.startsWith('-') ? '' : '+'}${number(variancePercent)}%`;
+  return [
+    text(quantity(qtyReceived, unit), toRight(styles.strong)),
+    line.receivedAt && text(time(line.receivedAt), note),
+    line.allocated && text(t('Allocated share'), note),
+    !line.comparable && text(t('Not comparable'), warning),
+    line.varianceFlag && text(t('Variance {{percent}}', { percent: percent ?? '' }), warning),
+    line.discrepancyFlag && rules.discrepancy && text(t('Legal discrepancy'), toned(warning, 'refused')),
+    qtyRejected &&
+      text(t('Accepted {{qty}}', { qty: quantity(line.qtyAccepted ?? '0', unit) }), toned(warning, 'done')),
+    qtyRejected && text(t('Rejected {{qty}}', { qty: quantity(qtyRejected, unit) }), toned(warning, 'refused')),
+  ];
+}
+
+function treatmentCell({ t, text, time, rules }: Printing, line: ManifestLine, shownCode: string): Content {
+  if (!line.treatment) return [text(line.status === 'rejected' ? t('Wholly rejected') : '—')];
+  const code = rules.treatmentCodes.find(({ value }) => value === line.treatmentCode);
+  const isNamed = !code || code.value === code.label;
+  return [
+    text(t(TREATMENT_LABELS[line.treatment]), styles.strong),
+    text(isNamed ? shownCode || (line.treatmentCode ?? '') : `${code.value} ${shownCode}`, styles.note),
+    code?.interim && text(t('Not the final treatment'), toned(styles.note, 'waiting')),
+    line.treatmentNote && text(line.treatmentNote, styles.note),
+    line.treatedAt && text(time(line.treatedAt), styles.note),
+  ];
+}
+
+function lineCells(printing: Printing, line: ManifestLine, index: number, severalSites: boolean): Content[] {
+  const { t, text, quantity, time, fields } = printing;
+  const waste = fields('wasteType', line.wasteType.id, line.wasteType);
+  const own = fields('line', line.batchId, line);
+  const inColumns = ['containerCount', 'containerType', 'containerSize', 'treatmentCode'];
+  const byVolume = line.unit === 'L' || line.unit === 'm3';
+  const { kg } = total([collected(line)]);
+  return [
+    [text(String(index + 1), styles.note)],
+    [
+      text([waste.value('code'), line.wasteType.name].filter(Boolean).join(' · '), styles.strong),
+      line.wasteType.hazardous && text(t('Hazardous').toUpperCase(), toned(styles.caption, 'refused')),
+      severalSites && text(line.site.name, styles.note),
+      ...own.labelled(inColumns),
+      line.rejectReason &&
+        text(t('Reason for rejection: {{reason}}', { reason: line.rejectReason }), toned(styles.note, 'refused')),
+    ],
+    [
+      text([own.value('containerCount'), own.value('containerType')].filter(Boolean).join(' × ') || '—'),
+      text(own.value('containerSize'), styles.note),
+    ],
+    [
+      text(quantity(line.qtyCollected, line.unit), toRight(styles.strong)),
+      byVolume &&
+        line.densityKgPerM3 &&
+        text(t('{{qty}} by density', { qty: quantity(kg, 'kg') }), toRight(styles.note)),
+      text(time(line.collectedAt), toRight(styles.note)),
+    ],
+    receivedCell(printing, line),
+    treatmentCell(printing, line, own.value('treatmentCode')),
+  ];
+}
+
+const collected = ({ qtyCollected, unit, densityKgPerM3 }: ManifestLine): Amount => ({
+  qty: qtyCollected,
+  unit,
+  densityKgPerM3,
+});
+
+function totalCells({ manifest: { lines }, t, text, quantity }: Printing): Content[] {
+  const atFacility = (field: 'qtyReceived' | 'qtyAccepted' | 'qtyRejected') =>
+    lines.flatMap(({ [field]: qty, unitReceived: unit, densityKgPerM3 }) =>
+      qty && unit ? [{ qty, unit, densityKgPerM3 }] : [],
+    );
+  const sum = (amounts: Amount[]) => {
+    const { kg, litres } = total(amounts);
+    const parts = [(kg !== '0' || litres === '0') && quantity(kg, 'kg'), litres !== '0' && quantity(litres, 'L')];
+    return amounts.length === 0 ? '—' : parts.filter(Boolean).join(' + ');
+  };
+  const rejected = atFacility('qtyRejected');
+  const split = rejected.length > 0 && lines.length > 1;
+  return [
+    [],
+    [text(t('Total'), styles.strong)],
+    [],
+    [text(sum(lines.map(collected)), toRight(styles.strong))],
+    [
+      text(sum(atFacility('qtyReceived')), toRight(styles.strong)),
+      split && text(t('Accepted {{qty}}', { qty: sum(atFacility('qtyAccepted')) }), toRight(styles.note)),
+      split && text(t('Rejected {{qty}}', { qty: sum(rejected) }), toRight(styles.note)),
+    ],
+  ];
+}
+
+export function printLines(printing: Printing): void {
+  const { sheet, manifest, t, text, heading } = printing;
+  const titles = ['#', 'Waste', 'Containers', 'Collected', 'Received', 'Treatment'];
+  const head = tableRow(
+    printing,
+    titles.map((title, i) => [
+      text(t(title).toUpperCase(), i === 3 || i === 4 ? toRight(styles.caption) : styles.caption),
+    ]),
+    { ...ROW, fill: colors.field },
+  );
+  const severalSites = distinct(manifest.lines.map((line) => line.site)).length > 1;
+  const rows = manifest.lines.map((line, i) => tableRow(printing, lineCells(printing, line, i, severalSites)));
+
+  sheet.add(heading(t('Waste')), head, ...rows.slice(0, 1));
+  sheet.runningHead = head;
+  for (const row of rows.slice(1)) sheet.add(row);
+  sheet.add(tableRow(printing, totalCells(printing), { ...ROW, rule: undefined, spaceAfter: 2 }));
+  sheet.runningHead = null;
+  if (manifest.awaitedLines > 0) {
+    const awaited = t('Collections signed for but not yet received from the phone: {{count}}', {
+      count: manifest.awaitedLines,
+    });
+    sheet.add(sheet.row([{ content: [text(awaited, toned(styles.body, 'waiting'))] }], { padX: 6, spaceAfter: 4 }));
+  }
+}
+
+/** The regulated description of each waste type, once however many lines carry it. */
+export function printWasteDetails(printing: Printing): void {
+  const { sheet, manifest, fields, t, text, heading } = printing;
+  const rows = distinct(manifest.lines.map((line) => line.wasteType)).flatMap((wasteType) => {
+    const details = fields('wasteType', wasteType.id, wasteType).labelled(['code'], { ...styles.detail, size: 7.5 });
+    if (details.length === 0) return [];
+    const lines = lineNumbers(manifest, (line) => line.wasteType.id === wasteType.id);
+    const half = Math.ceil(details.length / 2);
+    const column = (items: Piece[]) => ({ share: 3, content: items.flatMap((item) => [item, gap(1)]) });
+    const name = [text(wasteType.name, styles.strong), text(t('Lines: {{lines}}', { lines }), styles.note)];
+    return [
+      sheet.row([{ share: 2, content: name }, column(details.slice(0, half)), column(details.slice(half))], {
+        ...ROW,
+        gap: 4,
+      }),
+    ];
+  });
+  rows.forEach((row, i) => sheet.add(...(i === 0 ? [heading(t('Description of the waste'))] : []), row));
+  if (rows.length > 0) sheet.add(sheet.row([{ content: [gap(4)] }]));
+}

@@ -1,0 +1,58 @@
+import type { Site } from '@waste/core';
+import { distinct, type Printing } from './printing';
+import { gap, type Content } from './sheet';
+import { CARD, styles } from './theme';
+
+/** A card's content: the role, the name, the address, and every other filled field. */
+function party(
+  { caption, text }: Printing,
+  role: string,
+  record: ReturnType<Printing['fields']>,
+  nameKey: string,
+): Content {
+  return [
+    ...caption(role),
+    text(record.value(nameKey), styles.name),
+    text(record.value('address')),
+    text(record.value('postcode')),
+    gap(2),
+    ...record.labelled([nameKey, 'address', 'postcode']),
+  ];
+}
+
+export function printParties(printing: Printing): void {
+  const { sheet, manifest, fields, t } = printing;
+  const { generator, organization, vehicle, facility } = manifest;
+  const siteCard = (site: Site) => party(printing, t('Collected from'), fields('site', site.id, site), 'name');
+  const sites = distinct(manifest.lines.map((line) => line.site));
+  const [onlySite] = sites.length === 1 ? sites : [];
+
+  const producer = fields('generator', generator.id, generator, { taxId: 'Tax ID' });
+  const carrier = fields('organization', organization.id, organization, {
+    taxId: 'Tax ID',
+    authorityCode: 'Regulatory authority code',
+  });
+  const permits = fields('vehicle', vehicle.id, vehicle).labelled(['plate']);
+  const cards: Content[] = [
+    party(printing, t('Generator'), producer, 'legalName'),
+    ...(onlySite ? [siteCard(onlySite)] : []),
+    [...party(printing, t('Transporter'), carrier, 'name'), ...permits],
+    party(printing, t('Facility'), fields('facility', facility.id, facility), 'name'),
+  ];
+  sheet.add(
+    sheet.row(
+      cards.map((content) => ({ content })),
+      CARD,
+    ),
+  );
+  if (!onlySite) printCards(printing, sites.map(siteCard));
+}
+
+const CARDS_PER_ROW = 3;
+
+export function printCards({ sheet, heading }: Printing, cards: Content[], title?: string): void {
+  for (let i = 0; i < cards.length; i += CARDS_PER_ROW) {
+    const cells = Array.from({ length: CARDS_PER_ROW }, (_, column) => ({ content: cards[i + column] ?? [] }));
+    sheet.add(...(title && i === 0 ? [heading(title)] : []), sheet.row(cells, CARD));
+  }
+}

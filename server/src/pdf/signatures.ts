@@ -1,0 +1,77 @@
+import { readSignature, SIGNER_LABELS, type ManifestDetail, type SignerRole } from '@waste/core';
+import { printCards } from './parties';
+import { lineNumbers, type Printing } from './printing';
+import { gap, type Content, type Piece } from './sheet';
+import { colors, styles, toned } from './theme';
+
+const PAD_HEIGHT = 38;
+
+/** The strokes scaled to fit, over a signing line. */
+function pad({ sheet: { doc } }: Printing, svgPath: string | null): Piece {
+  const shape = svgPath ? readSignature(svgPath) : null;
+  return (width) => [
+    {
+      height: PAD_HEIGHT + 8,
+      draw(x, y) {
+        doc.rect(x, y + PAD_HEIGHT + 4, width, 0.5).fill(colors.decoration);
+        if (!shape) return;
+        const scale = Math.min(width / shape.width, PAD_HEIGHT / shape.height);
+        doc
+          .save()
+          .translate(x, y + 1 + (PAD_HEIGHT - shape.height * scale) / 2)
+          .scale(scale)
+          .translate(-shape.x, -shape.y);
+        doc
+          .path(shape.path)
+          .lineWidth(1.1 / scale)
+          .lineCap('round')
+          .lineJoin('round');
+        doc.stroke(colors.tones.underWay.text).restore();
+      },
+    },
+  ];
+}
+
+function signedCard(printing: Printing, signature: ManifestDetail['signatures'][number]): Content {
+  const { manifest, t, text, time, caption } = printing;
+  const lines = lineNumbers(manifest, (line) => signature.batchIds.includes(line.batchId));
+  return [
+    ...caption(t(SIGNER_LABELS[signature.role])),
+    pad(printing, signature.svgPath),
+    text(signature.signerName, styles.strong),
+    text(
+      [time(signature.signedAt), lines && t('Lines: {{lines}}', { lines })].filter(Boolean).join(' · '),
+      styles.note,
+    ),
+    gap(3),
+    text(signature.declaration, { ...styles.note, color: colors.text }),
+  ];
+}
+
+function awaitedCard(printing: Printing, role: SignerRole): Content {
+  const { kind, t, text, caption } = printing;
+  return [
+    ...caption(t(SIGNER_LABELS[role])),
+    pad(printing, null),
+    text(t('Not signed'), toned(styles.strong, 'waiting')),
+    gap(3),
+    text(kind.declarations[role], styles.note),
+  ];
+}
+
+export function printSignatures(printing: Printing): void {
+  const { manifest, kind, t } = printing;
+  const order: SignerRole[] =
+    kind.firstSigner === 'generator'
+      ? ['generator', 'transporter', 'receiver']
+      : ['transporter', 'generator', 'receiver'];
+  const cards = order.flatMap((role) => {
+    const signed = manifest.signatures.filter((signature) => signature.role === role);
+    const awaited = signed.length === 0 || manifest.awaitedSigners.includes(role);
+    return [
+      ...signed.map((signature) => signedCard(printing, signature)),
+      ...(awaited ? [awaitedCard(printing, role)] : []),
+    ];
+  });
+  printCards(printing, cards, t('Declarations and signatures'));
+}

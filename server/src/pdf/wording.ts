@@ -1,0 +1,44 @@
+import {
+  inEnglish,
+  phrase,
+  REGULATIONS_PT_BR,
+  UNIT_LABELS,
+  type PhraseValues,
+  type Profile,
+  type Unit,
+} from '@waste/core';
+import { LRUCache } from 'lru-cache';
+import { PDF_PT_BR } from './pt-BR';
+
+const PT_BR = new Map(Object.entries({ ...REGULATIONS_PT_BR, ...PDF_PT_BR }));
+
+function createWording(locale: Profile['print']['locale'], timeZone: string) {
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const instants = new Intl.DateTimeFormat(locale, {
+    dateStyle: locale === 'pt-BR' ? 'short' : 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
+  const number = (value: string) => numbers.format(Number(value));
+  return {
+    t: (template: string, values?: PhraseValues) => {
+      const translated = (locale === 'pt-BR' && PT_BR.get(template)) || template;
+      return values ? inEnglish(phrase(translated, values)) : translated;
+    },
+    number,
+    quantity: (qty: string, unit: Unit) => `${number(qty)}\u00A0${UNIT_LABELS[unit]}`,
+    time: (instant: string) => instants.format(new Date(instant)),
+  };
+}
+
+export type Wording = ReturnType<typeof createWording>;
+
+// Intl formatters are slow to build.
+const wordings = new LRUCache<string, Wording, [Profile['print']['locale'], string]>({
+  max: 100,
+  memoMethod: (_key, _stale, { context }) => createWording(...context),
+});
+
+/** The words, numbers and times of a profile's language, in an organisation's time zone. */
+export const wordingFor = ({ print: { locale } }: Profile, timeZone: string): Wording =>
+  wordings.memo(`${locale} ${timeZone}`, { context: [locale, timeZone] });
