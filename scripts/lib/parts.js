@@ -62,6 +62,7 @@ const PARTS = {
       // Served at /app, it talks to the server that it came from.
       const env = { ...EXPO_ENV, ...PRODUCTION, EXPO_PUBLIC_API_URL: '' };
       await run('expo export --platform web --output-dir ../dist/app', { cwd: 'client', env });
+      await run('node client/serviceWorker.mjs dist/app');
       await compressFiles('dist/app');
     },
   },
