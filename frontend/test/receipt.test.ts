@@ -100,11 +100,7 @@ describe('treatment and rejection', () => {
   });
 
   test("a profile's code must belong to the chosen treatment", () => {
-    const treatmentCodes = [
-      { value: 'D1', label: 'Deposit', treatment: 'landfill' },
-      { value: 'R3', label: 'Organics', treatment: 'recycling' },
-    ];
-    const coded = (treatmentCode) => typed({ treatment: 'recycling', treatmentCode }, { ...generic, treatmentCodes });
+    const coded = (treatmentCode) => typed({ treatment: 'recycling', treatmentCode }, findProfile('england'));
     expect(coded('D1').problems).toHaveProperty(['lines.a.treatmentCode']);
     expect(coded('R3').request.lines[0].treatmentCode).toBe('R3');
   });

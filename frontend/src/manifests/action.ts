@@ -1,7 +1,7 @@
 import type { EndpointName } from '@waste/core';
-import { useForm, useWatch, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { showFieldErrors, useWrite, type Args } from '../api';
+import { useForm, useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { showFieldErrors, useWrite, type Args, type Outcome } from '../api';
+import { createContext } from 'react';
 import { useFormat } from '../format';
 import { resolverFor, type Checks, type FormInput } from './fields';
 
@@ -24,8 +24,22 @@ export interface Action<Name extends EndpointName = EndpointName, Values extends
 export const defineAction = <Name extends EndpointName, Values extends FieldValues>(action: Action<Name, Values>) =>
   action as Action;
 
-export function useAction(action: Action, onDone: (message: string) => void) {
-  const { t } = useTranslation();
+/** Opens an action's dialog. It is held above a screen's content, so a live update that removes its button leaves it open. */
+export const OpenAction = createContext<(action: Action) => void>(() => undefined);
+
+/** An open dialog's form, ready to draw. */
+export interface DialogForm extends Pick<Action, 'title' | 'intro' | 'confirmLabel' | 'destructive'> {
+  control: Control<FieldValues, unknown, FieldValues>;
+  inputs: FormInput[];
+  submit: () => Promise<void>;
+  isSaving: boolean;
+  isDirty: boolean;
+  /** A refusal that belongs beside no input. */
+  problem?: string;
+  notice?: string;
+}
+
+export function useAction(action: Action, onDone: (outcome: Outcome<unknown>) => void): DialogForm {
   const format = useFormat();
   const write = useWrite(action.endpoint);
   const form = useForm({ defaultValues: action.initial, resolver: resolverFor(action.read) });
@@ -35,13 +49,13 @@ export function useAction(action: Action, onDone: (message: string) => void) {
   const submit = form.handleSubmit(async (args) => {
     const outcome = await write.run(args);
     if (outcome.status === 'failed') showFieldErrors(form, outcome.failure);
-    else
-      onDone(outcome.status === 'saved' ? action.doneMessage : t('Saved on this phone. It will be sent when it can.'));
+    else onDone(outcome);
   });
 
   const shownBesideInput = inputs.some(({ name }) => failure?.fields?.[name]);
   return {
-    form,
+    ...action,
+    control: form.control as DialogForm['control'],
     inputs,
     submit,
     isSaving: write.isSaving,

@@ -48,8 +48,3 @@ export function conflictView(conflict: Conflict, wording: Wording) {
     resolve: conflict.status === 'open' ? resolveAction(conflict, wording) : undefined,
   };
 }
-
-export const conflictTabs = ({ t }: Wording): { value: Conflict['status']; label: string }[] => [
-  { value: 'open', label: t('Unresolved') },
-  { value: 'resolved', label: t('Resolved') },
-];

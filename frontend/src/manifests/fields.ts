@@ -11,8 +11,9 @@ import { useFormat, type Format } from '../format';
 export type FormInput = { name: string; label: string; hint?: string } & (
   | { kind: 'text' | 'longText' }
   | { kind: 'quantity'; unit: Unit; unitName?: string }
-  | { kind: 'select' | 'segments' | 'choice'; options: Option[] }
-  | { kind: 'rule'; rule: FieldRule; required: boolean }
+  | { kind: 'select'; options: Option[] }
+  | { kind: 'segments' | 'choice'; options: Option[] }
+  | { kind: 'rule'; rule: FieldRule }
   | { kind: 'signature'; declaration: string; covers: string[] }
 );
 
@@ -65,6 +66,13 @@ export function resolverFor<Values extends FieldValues, Request>(
 
 export const optionsFrom = (labels: Record<string, string>, t: TFunction): Option[] =>
   Object.entries(labels).map(([value, label]) => ({ value, label: t(label) }));
+
+export const ruleInput = (rule: FieldRule, name: string, t: TFunction): FormInput => ({
+  kind: 'rule',
+  name,
+  label: t(rule.label),
+  rule,
+});
 
 export function signatureInputs(label: string, declaration: string, covers: string[], t: TFunction): FormInput[] {
   return [

@@ -13,6 +13,9 @@ export const batchTitle = (batch: Batch) => wasteTitle(batch.wasteCode, batch.wa
 
 export const batchOrigin = (batch: Batch) => `${batch.generatorName} · ${batch.siteName}`;
 
+export const hazardMarks = (hazardous: boolean, { t }: Wording): Mark[] =>
+  hazardous ? [{ label: t('Hazardous'), tone: 'refused' }] : [];
+
 export function varianceMark({ comparable, flagged, percent }: Variance, { t, format }: Wording): Mark {
   if (!comparable || percent === null) return { label: t('Not comparable'), tone: 'neutral' };
   const signed = `${Number(percent) > 0 ? '+' : ''}${format.number(percent)}%`;

@@ -1,5 +1,6 @@
 import {
   compareQuantities,
+  hasArrived,
   reason,
   subtract,
   total,
@@ -11,11 +12,22 @@ import {
 } from '@waste/core';
 import { defineAction, type Action } from './action';
 import type { FormInput, Wording } from './fields';
-import { batchOrigin, batchTitle, rejectionMark, type Mark } from './lineWords';
+import { batchOrigin, batchTitle, hazardMarks, rejectionMark, type Mark } from './lineWords';
 import { awaitingReceipt, collectedAmount } from './receipt';
 import { readTreatment, treatmentDetailInputs, treatmentOptions } from './treatment';
 
-export function loadSummary(load: Load, { t, format }: Wording) {
+function loadNotice(load: Load, { t }: Wording): Mark | undefined {
+  if (load.lines.length === 0) return { tone: 'neutral', label: t('This load carries nothing for your facility.') };
+  if (awaitingReceipt(load).length === 0) return { tone: 'done', label: t('This load has been received.') };
+  if (load.stage !== 'expected') return undefined;
+  const label = t(
+    "The driver's phone has not reported the departure. If the truck is here, receive it now: the records are joined when they arrive.",
+  );
+  return { tone: 'underWay', label };
+}
+
+export function loadSummary(load: Load, wording: Wording) {
+  const { t, format } = wording;
   const stages: Record<Load['stage'], Mark> = {
     expected: { label: t('Expected'), tone: 'waiting' },
     in_transit: { label: t('In transit'), tone: 'underWay' },
@@ -29,7 +41,12 @@ export function loadSummary(load: Load, { t, format }: Wording) {
     batches: t('{{count}} batches', { count: lines.length, defaultValue_one: '{{count}} batch' }),
     collected: amounts.length > 0 ? format.total(total(amounts)) : null,
     generators: [...new Set(lines.map((line) => line.generatorName))].join(', '),
-    hazardous: lines.some((line) => line.hazardous),
+    marks: hazardMarks(
+      lines.some((line) => line.hazardous),
+      wording,
+    ),
+    arrived: load.lines.filter((line) => hasArrived(line.status)),
+    notice: loadNotice(load, wording),
   };
 }
 
@@ -47,7 +64,7 @@ function disposeAction(batch: Batch, rules: Profile, { t }: Wording): Action {
       ...treatmentDetailInputs(treatment, rules, t),
     ],
     read(values, checks) {
-      const choice = readTreatment(values, rules, checks);
+      const choice = readTreatment(values, batch.hazardous, rules, checks);
       return choice && { id: batch.id, ...choice };
     },
   });
@@ -90,8 +107,7 @@ export function receivedBatchView(batch: Batch, rules: Profile, wording: Wording
   const { t, format } = wording;
   const [received, unit] = [batch.qtyReceived ?? '0', batch.unitReceived ?? batch.unit];
   const accepted = subtract(received, batch.qtyRejected ?? '0');
-  const marks: Mark[] = [];
-  if (batch.hazardous) marks.push({ label: t('Hazardous'), tone: 'refused' });
+  const marks = hazardMarks(batch.hazardous, wording);
   if (batch.treatment) marks.push({ label: t(TREATMENT_LABELS[batch.treatment]), tone: 'done' });
   if (batch.qtyRejected) marks.push(rejectionMark(accepted, batch.qtyRejected, unit, wording));
   return {
@@ -103,17 +119,3 @@ export function receivedBatchView(batch: Batch, rules: Profile, wording: Wording
       batch.status === 'received' ? [disposeAction(batch, rules, wording), rejectAction(batch, accepted, wording)] : [],
   };
 }
-
-/** The views of Received, each with its filter of `listBatches`. */
-export const receivedTabs = ({ t }: Wording) => [
-  { value: 'received', label: t('To treat') },
-  { value: 'disposed', label: t('Disposed') },
-  { value: 'rejected', label: t('Rejected') },
-];
-
-export const incomingTabs = ({ t }: Wording) =>
-  [
-    { value: 'all', label: t('All') },
-    { value: 'in_transit', label: t('In transit') },
-    { value: 'expected', label: t('Expected') },
-  ] as const;

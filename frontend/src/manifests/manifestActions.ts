@@ -20,9 +20,9 @@ import {
 } from '@waste/core';
 import { defineAction, type Action } from './action';
 import { CORRECTABLE_LABELS, correctionChange, standingValue, unitOf, valueWords } from './corrections';
-import { signatureInputs, type FormInput, type Wording } from './fields';
+import { ruleInput, signatureInputs, type FormInput, type Wording } from './fields';
 import { wasteTitle } from './lineWords';
-import { treatmentCodeOptions, treatmentOptions } from './treatment';
+import { treatmentCodeOptions, treatmentCodeRule, treatmentOptions } from './treatment';
 
 /** A manifest, the rules that it was issued under, and who is looking at it. */
 export interface ManifestSetting extends Wording {
@@ -102,8 +102,7 @@ export function fillAction(setting: ManifestSetting, line?: ManifestLine): Actio
     confirmLabel: t('Save'),
     doneMessage: t('Fields saved'),
     initial: { fields: Object.fromEntries(empty.map((rule) => [rule.key, ''])) },
-    inputs: () =>
-      empty.map((rule) => ({ kind: 'rule', name: `fields.${rule.key}`, label: t(rule.label), rule, required: false })),
+    inputs: () => empty.map((rule) => ruleInput(rule, `fields.${rule.key}`, t)),
     read(values, checks) {
       const filled = Object.entries(values.fields).filter(([, value]) => value.trim() !== '');
       if (filled.length === 0) checks.fail(`fields.${empty[0]?.key}`, 'Fill in at least one field');
@@ -121,7 +120,8 @@ function newValueInput(field: CorrectableField, line: ManifestLine, setting: Man
   const input = { name: 'newValue', label: t('Correct value'), hint: t('Recorded as {{value}}', { value }) };
   const unit = unitOf(field, line);
   if (unit) return { ...input, kind: 'quantity', unit };
-  const options = field === 'treatment' ? treatmentOptions(t) : treatmentCodeOptions(rules.treatmentCodes, t);
+  const options =
+    field === 'treatment' ? treatmentOptions(t) : treatmentCodeOptions(treatmentCodeRule(rules)?.options ?? [], t);
   return { ...input, kind: 'select', options };
 }
 

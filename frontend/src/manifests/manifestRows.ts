@@ -1,4 +1,5 @@
 import {
+  choicesIn,
   fieldsOf,
   fieldValue,
   type CorrectableField,
@@ -8,8 +9,9 @@ import {
   type ManifestLine,
 } from '@waste/core';
 import { correctedValue, valueWords } from './corrections';
-import { varianceMark, type Mark } from './lineWords';
+import { hazardMarks, varianceMark } from './lineWords';
 import { correctAction, fillAction, lineTitle, type ManifestSetting } from './manifestActions';
+import { treatmentCodeLabel } from './treatment';
 
 /** A label and its value. `note` tells how the value came to be: an addition, a correction, a share. */
 export interface Fact {
@@ -23,7 +25,7 @@ function spelledOut(rule: FieldRule, value: string, { t }: ManifestSetting): str
   if (rule.input === 'flag') return value === 'yes' ? t('Yes') : t('No');
   if (!rule.options) return value;
   const labelOf = (one: string) => t(rule.options?.find((option) => option.value === one)?.label ?? one);
-  return rule.input === 'choices' ? value.split(',').map(labelOf).join(', ') : labelOf(value);
+  return rule.input === 'choices' ? choicesIn(value).map(labelOf).join(', ') : labelOf(value);
 }
 
 /** A record's regulated fields under the profile's own labels. An empty one shows only if it is required. */
@@ -73,24 +75,24 @@ function lineFigures(line: ManifestLine, setting: ManifestSetting): Fact[] {
 
 function lineFacts(line: ManifestLine, setting: ManifestSetting): Fact[] {
   const { t, format } = setting;
+  const codeLabel = treatmentCodeLabel(setting.rules, t);
   const when = (label: string, at: string | null) => (at ? { label, value: format.dateTime(at) } : []);
   return [
     { label: t('Site'), value: line.site.name },
     regulatedFacts('wasteType', line.wasteType.id, line.wasteType, setting),
-    regulatedFacts('line', line.batchId, line, setting),
+    regulatedFacts('line', line.batchId, line, setting).filter((fact) => fact.missing || fact.label !== codeLabel),
     when(t('Collected on'), line.collectedAt),
     when(t('Received on'), line.receivedAt),
     line.rejectReason ? { label: t('Reason for rejecting'), value: line.rejectReason } : [],
     figure(t('Treatment'), 'treatment', line, setting, line.treatmentNote ?? undefined),
-    figure(t('Treatment code'), 'treatmentCode', line, setting),
+    figure(codeLabel, 'treatmentCode', line, setting),
     when(t('Treated on'), line.treatedAt),
   ].flat();
 }
 
 export function manifestLineView(line: ManifestLine, setting: ManifestSetting) {
   const { t } = setting;
-  const marks: Mark[] = [];
-  if (line.wasteType.hazardous) marks.push({ label: t('Hazardous'), tone: 'refused' });
+  const marks = hazardMarks(line.wasteType.hazardous, setting);
   if (line.qtyReceived !== null) {
     const { comparable, varianceFlag: flagged, variancePercent: percent } = line;
     marks.push(varianceMark({ comparable, flagged, percent }, setting));
@@ -101,7 +103,10 @@ export function manifestLineView(line: ManifestLine, setting: ManifestSetting) {
     status: line.status,
     title: lineTitle(line),
     marks,
-    figures: lineFigures(line, setting),
+    figures: lineFigures(line, setting).map((one) => ({
+      ...one,
+      spoken: `${one.label}: ${[one.value, one.note].filter(Boolean).join(', ')}`,
+    })),
     facts: lineFacts(line, setting),
     action: fillAction(setting, line) ?? correctAction(line, setting),
   };

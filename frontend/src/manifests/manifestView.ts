@@ -165,8 +165,6 @@ function notices({ manifest, rules, t, format }: ManifestSetting): ManifestNotic
   return all.flatMap((notice) => notice || []);
 }
 
-const EXPORT_LABELS = { 'epa-emanifest': 'EPA e-Manifest JSON', 'defra-receipt': 'Defra receipt JSON' };
-
 export function manifestView(setting: ManifestSetting) {
   const { manifest, rules, me, t, format } = setting;
   const { title, notice } = documentKind(rules, manifest.hazardous);
@@ -175,7 +173,6 @@ export function manifestView(setting: ManifestSetting) {
     { label: t('Issued'), at: manifest.issuedAt },
     { label: t('Closed'), at: manifest.closedAt },
   ].flatMap(({ label, at }) => (at ? { label, value: format.dateTime(at) } : []));
-  const { exportFormat } = rules;
   return {
     name: manifestName(manifest, setting),
     title: t(title),
@@ -198,8 +195,7 @@ export function manifestView(setting: ManifestSetting) {
     corrections: manifest.corrections.flatMap((correction) => correctionView(correction, setting)),
     signActions: manifest.canSignAs.map((role) => signAction(role, setting)),
     amendActions: [fillAction(setting), voidAction(setting)].filter((action) => action !== undefined),
-    regulatorExport:
-      exportFormat && me.role !== 'driver' ? { format: exportFormat, label: t(EXPORT_LABELS[exportFormat]) } : null,
+    exportFormat: me.role === 'driver' ? undefined : rules.exportFormat,
   };
 }
 

@@ -63,8 +63,9 @@ export interface LineReading {
 
 export const awaitingReceipt = (load: Load) => load.lines.filter((line) => !hasArrived(line.status));
 
+/** The treatment code is asked for with the treatment. */
 export const facilityFields = (rules: Profile): FieldRule[] =>
-  fieldsOf(rules, 'line').filter((field) => field.enteredBy === 'disposal');
+  fieldsOf(rules, 'line').filter((field) => field.enteredBy === 'disposal' && field.key !== 'treatmentCode');
 
 export function collectedAmount({ qtyCollected, unit, densityKgPerM3 }: LoadLine): Amount | null {
   return qtyCollected === null ? null : { qty: qtyCollected, unit, densityKgPerM3 };
@@ -148,11 +149,11 @@ function readRejection({ values, checks }: Entry, received?: string) {
 }
 
 function readFacilityFields({ line, values, checks }: Entry, rules: Profile): Record<string, string> {
-  const errors = fieldErrors(rules, 'line', values);
+  const errors = fieldErrors(rules, 'line', { fields: values.fields });
   const filled: Record<string, string> = {};
   for (const field of facilityFields(rules)) {
     const value = values.fields[field.key]?.trim();
-    const lacking = !value && isRequired(field, { stage: 'close', hazardous: line.hazardous });
+    const lacking = !value && isRequired(field, { stage: 'close', hazardous: line.hazardous }, values);
     const problem = lacking ? 'This is required' : errors[field.key];
     if (problem) checks.fail(`fields.${field.key}`, problem);
     if (value) filled[field.key] = value;
@@ -166,7 +167,7 @@ function readLine(entry: Entry, received: Amount | undefined, rules: Profile) {
   const treated = values.rejection !== 'whole' && values.treatment !== TREAT_LATER;
   const rest = {
     ...rejection,
-    ...(treated && readTreatment(values, rules, checks)),
+    ...(treated && readTreatment(values, line.hazardous, rules, checks)),
     fields: readFacilityFields(entry, rules),
   };
   const collected = collectedAmount(line);

@@ -1,6 +1,6 @@
-import { documentKind, isRequired, TREATMENT_LABELS, type LoadLine, type Profile } from '@waste/core';
-import { signatureInputs, type FormInput, type Wording } from './fields';
-import { batchOrigin, batchTitle, rejectionMark, varianceMark, type Mark } from './lineWords';
+import { documentKind, TREATMENT_LABELS, type LoadLine, type Profile } from '@waste/core';
+import { ruleInput, signatureInputs, type FormInput, type Wording } from './fields';
+import { batchOrigin, batchTitle, hazardMarks, rejectionMark, varianceMark, type Mark } from './lineWords';
 import {
   collectedKg,
   facilityFields,
@@ -45,41 +45,47 @@ interface LineSetting {
   wording: Wording;
 }
 
-function lineInputs(line: LoadLine, values: ReceiptLineValues, { rules, oneFigure, shared, wording }: LineSetting) {
-  const { t } = wording;
-  const inputs: FormInput[] = [];
-  const unit = oneFigure ? 'kg' : values.unit;
-  if (!oneFigure) {
-    const unitName = `lines.${line.id}.unit`;
-    inputs.push({ kind: 'quantity', name: 'qtyReceived', label: t('Received quantity'), unit, unitName });
-  } else if (shared && collectedKg(line) === null) {
-    const hint = t("From the driver's copy. It only decides this batch's share.");
-    inputs.push({ kind: 'quantity', name: 'shareKg', label: t('Collected weight'), unit, hint });
-  }
-  if (values.rejection !== 'whole') {
-    const options = [...treatmentOptions(t), { value: TREAT_LATER, label: t('Record later') }];
-    inputs.push({ kind: 'select', name: 'treatment', label: t('Treatment'), options });
-    inputs.push(...treatmentDetailInputs(values.treatment, rules, t));
-  }
-  for (const rule of facilityFields(rules)) {
-    const required = isRequired(rule, { stage: 'close', hazardous: line.hazardous });
-    inputs.push({ kind: 'rule', name: `fields.${rule.key}`, label: t(rule.label), rule, required });
-  }
-  inputs.push({
-    kind: 'segments',
-    name: 'rejection',
-    label: t('Acceptance'),
-    options: [
-      { value: 'none', label: t('Accept all') },
-      { value: 'part', label: t('Reject part') },
-      { value: 'whole', label: t('Reject all') },
-    ],
-  });
+const unitOnForm = (values: ReceiptLineValues, { oneFigure }: LineSetting) => (oneFigure ? 'kg' : values.unit);
+
+function weightInputs(line: LoadLine, values: ReceiptLineValues, setting: LineSetting): FormInput[] {
+  const { t } = setting.wording;
+  const [unit, unitName] = [unitOnForm(values, setting), `lines.${line.id}.unit`];
+  if (!setting.oneFigure)
+    return [{ kind: 'quantity', name: 'qtyReceived', label: t('Received quantity'), unit, unitName }];
+  if (!setting.shared || collectedKg(line) !== null) return [];
+  const hint = t("From the driver's copy. It only decides this batch's share.");
+  return [{ kind: 'quantity', name: 'shareKg', label: t('Collected weight'), unit, hint }];
+}
+
+function handlingInputs(values: ReceiptLineValues, { rules, wording: { t } }: LineSetting): FormInput[] {
+  const regulated = facilityFields(rules).map((rule) => ruleInput(rule, `fields.${rule.key}`, t));
+  if (values.rejection === 'whole') return regulated;
+  const options = [...treatmentOptions(t), { value: TREAT_LATER, label: t('Record later') }];
+  return [
+    ...regulated,
+    { kind: 'select', name: 'treatment', label: t('Treatment'), options },
+    ...treatmentDetailInputs(values.treatment, rules, t),
+  ];
+}
+
+function acceptanceInputs(values: ReceiptLineValues, setting: LineSetting): FormInput[] {
+  const { t } = setting.wording;
+  const options = [
+    { value: 'none', label: t('Accept all') },
+    { value: 'part', label: t('Reject part') },
+    { value: 'whole', label: t('Reject all') },
+  ];
+  const inputs: FormInput[] = [{ kind: 'segments', name: 'rejection', label: t('Acceptance'), options }];
   if (values.rejection === 'part')
-    inputs.push({ kind: 'quantity', name: 'qtyRejected', label: t('Rejected quantity'), unit });
+    inputs.push({
+      kind: 'quantity',
+      name: 'qtyRejected',
+      label: t('Rejected quantity'),
+      unit: unitOnForm(values, setting),
+    });
   if (values.rejection !== 'none')
     inputs.push({ kind: 'text', name: 'rejectReason', label: t('Reason for rejecting') });
-  return inputs.map((input) => ({ ...input, name: `lines.${line.id}.${input.name}` }));
+  return inputs;
 }
 
 function lineMarks(reading: LineReading | undefined, { oneFigure, wording }: LineSetting): Mark[] {
@@ -93,10 +99,10 @@ function lineMarks(reading: LineReading | undefined, { oneFigure, wording }: Lin
   return marks;
 }
 
-export function collectedWords({ qtyCollected, unit }: LoadLine, { t, format }: Wording): string {
+function collectedMark({ qtyCollected, unit }: LoadLine, { t, format }: Wording): Mark {
   return qtyCollected === null
-    ? t("The driver's record has not arrived yet")
-    : t('{{quantity}} collected', { quantity: format.quantity(qtyCollected, unit) });
+    ? { label: t("The driver's record has not arrived yet"), tone: 'waiting' }
+    : { label: t('{{quantity}} collected', { quantity: format.quantity(qtyCollected, unit) }), tone: 'neutral' };
 }
 
 export function receiptLineView(
@@ -105,14 +111,18 @@ export function receiptLineView(
   reading: LineReading | undefined,
   setting: LineSetting,
 ) {
+  const onForm = (inputs: FormInput[]) =>
+    values.included ? inputs.map((input) => ({ ...input, name: `lines.${line.id}.${input.name}` })) : [];
   return {
-    line,
+    batchId: line.id,
     title: batchTitle(line),
     origin: batchOrigin(line),
-    collected: collectedWords(line, setting.wording),
+    about: [collectedMark(line, setting.wording), ...hazardMarks(line.hazardous, setting.wording)],
     included: values.included,
-    inputs: values.included ? lineInputs(line, values, setting) : [],
+    weight: onForm(weightInputs(line, values, setting)),
     marks: lineMarks(reading, setting),
+    handling: onForm(handlingInputs(values, setting)),
+    acceptance: onForm(acceptanceInputs(values, setting)),
   };
 }
 

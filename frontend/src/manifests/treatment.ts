@@ -1,4 +1,14 @@
-import { text, treatment, TREATMENT_LABELS, type Option, type Profile, type Treatment } from '@waste/core';
+import {
+  fieldsOf,
+  isRequired,
+  text,
+  treatment,
+  treatmentCodesFor,
+  TREATMENT_LABELS,
+  type Option,
+  type Profile,
+  type Treatment,
+} from '@waste/core';
 import type { TFunction } from 'i18next';
 import { optionsFrom, type Checks, type FormInput } from './fields';
 
@@ -16,31 +26,40 @@ export interface TreatmentChoice {
 
 export const treatmentOptions = (t: TFunction) => optionsFrom(TREATMENT_LABELS, t);
 
-const codesOf = (rules: Profile, method: string | null) =>
-  rules.treatmentCodes.filter((code) => code.treatment === method);
+export const treatmentCodeRule = (rules: Profile) => fieldsOf(rules, 'line').find(({ key }) => key === 'treatmentCode');
+
+export const treatmentCodeLabel = (rules: Profile, t: TFunction) =>
+  t(treatmentCodeRule(rules)?.label ?? 'Treatment code');
 
 export const treatmentCodeOptions = (codes: Option[], t: TFunction): Option[] =>
-  codes.map(({ value, label }) => ({ value, label: label === value ? t(label) : `${value} · ${t(label)}` }));
+  codes.map(({ value, label }) => ({ value, label: label === value ? value : `${value} · ${t(label)}` }));
 
 /** What a chosen treatment asks for next: the profile's code, and words for "Other". */
-export function treatmentDetailInputs(method: string, rules: Profile, t: TFunction): FormInput[] {
-  const options = treatmentCodeOptions(codesOf(rules, method), t);
+export function treatmentDetailInputs(chosen: string, rules: Profile, t: TFunction): FormInput[] {
+  const method = treatment.safeParse(chosen).data;
+  const options = treatmentCodeOptions(method ? treatmentCodesFor(rules, method) : [], t);
   const inputs: FormInput[] = [];
-  if (options.length > 0) inputs.push({ kind: 'select', name: 'treatmentCode', label: t('Treatment code'), options });
+  if (options.length > 0)
+    inputs.push({ kind: 'select', name: 'treatmentCode', label: treatmentCodeLabel(rules, t), options });
   if (method === 'other') inputs.push({ kind: 'text', name: 'treatmentNote', label: t('Describe the treatment') });
   return inputs;
 }
 
-export function readTreatment(values: TreatmentValues, rules: Profile, checks: Checks): TreatmentChoice | undefined {
+export function readTreatment(
+  values: TreatmentValues,
+  hazardous: boolean,
+  rules: Profile,
+  checks: Checks,
+): TreatmentChoice | undefined {
   const method = checks.parse('treatment', treatment, values.treatment);
   if (!method) return undefined;
-  const codes = codesOf(rules, method);
+  const codes = treatmentCodesFor(rules, method);
   // A code that was picked under another treatment is no longer on screen, and is not sent.
   const treatmentCode = codes.find((code) => code.value === values.treatmentCode)?.value;
-  if (method !== 'other') {
-    if (codes.length > 0 && !treatmentCode) checks.fail('treatmentCode', 'Choose a treatment code');
-    return { treatment: method, treatmentCode };
-  }
+  const rule = treatmentCodeRule(rules);
+  if (!treatmentCode && codes.length > 0 && rule && isRequired(rule, { stage: 'close', hazardous }))
+    checks.fail('treatmentCode', 'Choose a treatment code');
+  if (method !== 'other') return { treatment: method, treatmentCode };
   const treatmentNote = checks.parse('treatmentNote', text(500), values.treatmentNote) || undefined;
   if (!treatmentNote && !treatmentCode) checks.fail('treatmentNote', 'Say what the treatment is');
   return { treatment: method, treatmentCode, treatmentNote };

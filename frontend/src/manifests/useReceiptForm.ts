@@ -1,8 +1,9 @@
 import type { Load } from '@waste/core';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { showFieldErrors, useWrite, type Failure } from '../api';
+import { showFieldErrors, useWrite, type Failure, type Outcome } from '../api';
 import { useRules, useSession } from '../session';
+import type { DialogForm } from './action';
 import { createChecks, resolverFor, useWording } from './fields';
 import { awaitingReceipt, blankLine, blankReceipt, readReceipt, TREAT_LATER, type ReceiptValues } from './receipt';
 import { receiptLineView, receiverSignatureInputs, weighingInputs } from './receiptView';
@@ -17,7 +18,7 @@ function byBatch(failure: Failure, lines: { batchId: string }[]): Failure {
 }
 
 /** The operator's receipt of a load. `load` may change while it is open; what was typed stays. */
-export function useReceiptForm(load: Load, onDone: (message: string) => void) {
+export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => void) {
   const wording = useWording();
   const { t, format } = wording;
   const rules = useRules();
@@ -47,8 +48,11 @@ export function useReceiptForm(load: Load, onDone: (message: string) => void) {
   const submit = form.handleSubmit(async (request) => {
     const outcome = await write.run(request);
     if (outcome.status === 'failed') showFieldErrors(form, byBatch(outcome.failure, request.lines));
-    else
-      onDone(outcome.status === 'saved' ? t('Receipt saved') : t('Saved on this phone. It will be sent when it can.'));
+    else {
+      // What is left of the load gets a receipt and a signature of its own.
+      if (outcome.status === 'saved') form.reset(blankReceipt(outcome.data, rules, request.signature.signerName));
+      onDone(outcome);
+    }
   });
 
   const { readings, capacity } = readReceipt(values, load, rules, createChecks());
@@ -81,7 +85,7 @@ export function useReceiptForm(load: Load, onDone: (message: string) => void) {
   const unconfirmed = formState.errors.confirmedKg?.message;
   const hasErrors = Object.keys(formState.errors).length > 0;
   return {
-    form,
+    control: control as unknown as DialogForm['control'],
     weighing: weighingInputs(values, wording),
     lines,
     total: format.total(capacity.total),

@@ -1,0 +1,62 @@
+import type { Conflict } from '@waste/core';
+import { conflictTabs, conflictView, useConflicts, useWording } from '@waste/frontend';
+import { useState } from 'react';
+import { Button, Card, IconLine, Notice, PagedList, Row, Screen, Segmented, Text } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { ActionButton, Actions } from './ActionDialog';
+
+function ConflictCard({ conflict }: { conflict: Conflict }) {
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useAppNavigation();
+  const { title, message, raised, resolution, resolve } = conflictView(conflict, wording);
+  const { routeId, batchId } = conflict;
+  return (
+    <Card>
+      <Text variant="strong">{title}</Text>
+      <Text>{message}</Text>
+      <IconLine icon="clock">{raised}</IconLine>
+      {resolution && <Notice tone="done" title={resolution.outcome} message={resolution.by} />}
+      {resolve && <ActionButton action={resolve} />}
+      <Row wrap between>
+        {routeId && (
+          <Button
+            small
+            kind="plain"
+            icon="map"
+            label={t('Route')}
+            onPress={() => navigation.navigate('Route', { id: routeId })}
+          />
+        )}
+        {batchId && (
+          <Button
+            small
+            kind="plain"
+            icon="list"
+            label={t('Timeline')}
+            onPress={() => navigation.navigate('Batch', { id: batchId })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+export function ConflictsScreen() {
+  const wording = useWording();
+  const { t } = wording;
+  const [tab, setTab] = useState('open');
+  const { list, empty } = useConflicts(tab);
+  return (
+    <Screen live scroll={false} title={t('Conflicts')}>
+      <Actions>
+        <PagedList
+          list={list}
+          renderItem={(conflict) => <ConflictCard conflict={conflict} />}
+          empty={{ icon: 'git-merge', ...empty }}
+          header={<Segmented label={t('Status')} options={conflictTabs(wording)} value={tab} onChange={setTab} />}
+        />
+      </Actions>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ExportFormat, ManifestDetail } from '@waste/core';
+import { EXPORT_LABELS, manifestFileName, useExportForm, useManifestView, useRead } from '@waste/frontend';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Loaded, Screen, Section, StatusChip, Text, useShareDownload } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { saveAndShare } from '../../services/share';
+import { ActionButton, Actions, FormDialog } from './ActionDialog';
+import { ManifestAlerts } from './ManifestAlerts';
+import { CorrectionCard, LineCard, PartyCard, SignerCard } from './ManifestCards';
+import { ActionRow, CardHead, Facts, Marks } from './parts';
+
+function ExportDialog({
+  manifest,
+  format,
+  onClose,
+}: {
+  manifest: ManifestDetail;
+  format: ExportFormat;
+  onClose: () => void;
+}) {
+  return <FormDialog form={useExportForm(manifest, format, saveAndShare, onClose)} onClose={onClose} />;
+}
+
+function ManifestRecord({ manifest, onRefresh }: { manifest: ManifestDetail; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
+  const view = useManifestView(manifest);
+  const pdf = useShareDownload();
+  const [exporting, setExporting] = useState(false);
+  const { exportFormat } = view;
+
+  const footer = (
+    <Button
+      icon="share"
+      label={t('Share PDF')}
+      kind={view.signActions.length > 0 ? 'secondary' : 'primary'}
+      busy={pdf.isBusy}
+      onPress={() => pdf.share('getManifestPdf', { id: manifest.id }, manifestFileName(manifest, '.pdf'))}
+    />
+  );
+  return (
+    <Screen live title={view.name} footer={footer} onRefresh={onRefresh}>
+      <Card>
+        <CardHead title={view.title}>
+          <StatusChip status={manifest.status} />
+        </CardHead>
+        <Marks marks={view.marks} />
+        <Facts facts={view.facts} />
+        <Text variant="caption">{view.notice}</Text>
+        {view.signActions.map((action) => (
+          <ActionButton key={action.label} action={action} kind="primary" icon="edit-3" />
+        ))}
+      </Card>
+      <ManifestAlerts view={view} />
+      {view.corrections.length > 0 && (
+        <Section title={t('Corrections')}>
+          {view.corrections.map((correction) => (
+            <CorrectionCard key={correction.id} correction={correction} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('Waste')}>
+        {view.lines.map((line) => (
+          <LineCard key={line.batchId} line={line} />
+        ))}
+      </Section>
+      <Section title={t('Parties')}>
+        {view.parties.map((party) => (
+          <PartyCard key={party.key} party={party} />
+        ))}
+      </Section>
+      <Section title={t('Signatures')}>
+        {view.signers.map((signer) => (
+          <SignerCard key={signer.role} signer={signer} />
+        ))}
+      </Section>
+      {manifest.contentHash && (
+        <Text selectable variant="caption">{`${t('Content hash')} (SHA-256)\n${manifest.contentHash}`}</Text>
+      )}
+      {exportFormat && (
+        <Button
+          small
+          kind="neutral"
+          icon="download"
+          label={t(EXPORT_LABELS[exportFormat])}
+          onPress={() => setExporting(true)}
+        />
+      )}
+      {exportFormat && exporting && (
+        <ExportDialog manifest={manifest} format={exportFormat} onClose={() => setExporting(false)} />
+      )}
+      <ActionRow actions={view.amendActions} />
+    </Screen>
+  );
+}
+
+export function ManifestScreen({ route }: ScreenProps<'Manifest'>) {
+  const { t } = useTranslation();
+  const read = useRead('getManifest', { id: route.params.id });
+  return (
+    <Actions>
+      {read.data ? (
+        <ManifestRecord manifest={read.data} onRefresh={read.refetch} />
+      ) : (
+        <Screen title={t('Manifest')}>
+          <Loaded read={read}>{() => null}</Loaded>
+        </Screen>
+      )}
+    </Actions>
+  );
+}

@@ -1,0 +1,123 @@
+import type { Manifest } from '@waste/core';
+import {
+  manifestMarks,
+  manifestName,
+  manifestStatusOptions,
+  useList,
+  useManifests,
+  useSession,
+  useWording,
+  type ManifestFilterName,
+  type ManifestFilterValues,
+} from '@waste/frontend';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  ChoiceChips,
+  IconButton,
+  IconLine,
+  PagedList,
+  Screen,
+  StatusChip,
+  Text,
+  TextBox,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { useColors } from '../../styles/theme';
+import { ManifestFilters } from './ManifestFilters';
+import { CardHead, Marks } from './parts';
+
+function ManifestCard({ manifest }: { manifest: Manifest }) {
+  const wording = useWording();
+  const navigation = useAppNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Manifest', { id: manifest.id })}>
+      <CardHead title={manifestName(manifest, wording)}>
+        <StatusChip status={manifest.status} />
+      </CardHead>
+      <Text>{manifest.generatorName}</Text>
+      <IconLine icon="truck">{`${manifest.plate} → ${manifest.facilityName}`}</IconLine>
+      <IconLine icon="calendar">{wording.format.date(manifest.date)}</IconLine>
+      <Marks marks={manifestMarks(manifest, wording)} />
+    </Card>
+  );
+}
+
+function ConflictsButton() {
+  const { t } = useWording();
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const anyOpen = !!useList('listConflicts', { status: 'open', limit: 1 }).items?.length;
+  return (
+    <IconButton
+      icon={anyOpen ? 'alert-triangle' : 'git-merge'}
+      label={anyOpen ? t('Conflicts to resolve') : t('Conflicts')}
+      color={anyOpen ? colors.tones.waiting.text : undefined}
+      style={anyOpen && { backgroundColor: colors.tones.waiting.tint }}
+      onPress={() => navigation.navigate('Conflicts')}
+    />
+  );
+}
+
+export function ManifestsScreen() {
+  const wording = useWording();
+  const { t } = wording;
+  const { me } = useSession();
+  const [filters, setFilters] = useState<ManifestFilterValues>({});
+  const [showFilters, setShowFilters] = useState(false);
+  const { list, empty } = useManifests(filters);
+  const set = (name: ManifestFilterName, value: string) => setFilters((now) => ({ ...now, [name]: value }));
+  const { number = '', status = '', ...further } = filters;
+
+  const header = (
+    <>
+      <TextBox
+        hideLabel
+        icon="search"
+        label={t('Search by number')}
+        placeholder={t('Search by number')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={60}
+        value={number}
+        onChange={(value) => set('number', value)}
+        trailing={
+          <IconButton
+            icon={showFilters ? 'chevron-up' : 'sliders'}
+            label={showFilters ? t('Hide filters') : t('More filters')}
+            style={{ marginRight: -10 }}
+            onPress={() => setShowFilters(!showFilters)}
+          />
+        }
+      />
+      {showFilters && <ManifestFilters filters={filters} onChange={set} />}
+      {Object.values(further).some(Boolean) && (
+        <Button
+          small
+          kind="neutral"
+          icon="x"
+          label={t('Clear filters')}
+          onPress={() => setFilters({ number, status })}
+        />
+      )}
+      <ChoiceChips
+        scroll
+        label={t('Status')}
+        options={[{ value: '', label: t('All') }, ...manifestStatusOptions(wording)]}
+        value={status}
+        onChange={(value) => set('status', value)}
+      />
+    </>
+  );
+  return (
+    <Screen live scroll={false} title={t('Manifests')} actions={me.role === 'admin' && <ConflictsButton />}>
+      <PagedList
+        list={list}
+        header={header}
+        renderItem={(manifest) => <ManifestCard manifest={manifest} />}
+        empty={{ icon: 'file-text', ...empty }}
+      />
+    </Screen>
+  );
+}

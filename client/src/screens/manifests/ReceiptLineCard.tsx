@@ -1,0 +1,72 @@
+import type { DialogForm, ReceiptLineForm } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, Card, Icon, Text } from '../../components';
+import { makeStyles, PRESSED, TOUCH, useColors } from '../../styles/theme';
+import { Inputs } from './Inputs';
+import { Marks } from './parts';
+
+export function Tick({
+  checked,
+  label,
+  detail,
+  onPress,
+}: {
+  checked: boolean;
+  label: string;
+  detail?: string;
+  onPress: () => void;
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tick, pressed && PRESSED]}
+    >
+      <View style={[styles.box, checked && styles.ticked]}>
+        {checked && <Icon name="check" color={colors.onAction} />}
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong">{label}</Text>
+        {!!detail && <Text variant="second">{detail}</Text>}
+      </View>
+    </Pressable>
+  );
+}
+
+export function ReceiptLineCard({ control, line }: { control: DialogForm['control']; line: ReceiptLineForm }) {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={line.title}>
+      <Card>
+        <Tick checked={line.included} label={line.title} detail={line.origin} onPress={line.toggle} />
+        <Marks marks={line.about} />
+        <Inputs control={control} inputs={line.weight} />
+        <Marks marks={line.marks} />
+        <Inputs control={control} inputs={line.handling} />
+        {line.treatAllAlike && (
+          <Button small kind="plain" icon="copy" label={t('Use this treatment for all')} onPress={line.treatAllAlike} />
+        )}
+        <Inputs control={control} inputs={line.acceptance} />
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tick: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  box: {
+    width: 26,
+    height: 26,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.secondText,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ticked: { backgroundColor: colors.action, borderColor: colors.action },
+  words: { flex: 1 },
+}));

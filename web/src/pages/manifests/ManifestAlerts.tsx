@@ -1,0 +1,45 @@
+import { Alert, AlertTitle, Button, Link as TextLink } from '@mui/material';
+import { setupLists } from '@waste/core';
+import type { FillPlace, ManifestView } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { FiEdit3 } from 'react-icons/fi';
+import { Link } from 'react-router';
+import { ActionButton } from './ActionDialog';
+import { SEVERITY } from './parts';
+
+function FillButton({ label, place }: { label: string; place: FillPlace }) {
+  const look = { size: 'small', variant: 'text', color: 'inherit', endIcon: <FiEdit3 />, children: label } as const;
+  if (place.kind === 'here') return <ActionButton action={place.action} {...look} />;
+  const to = place.kind === 'setup' ? `${setupLists[place.list].list.path}?edit=${place.id}` : '/organization';
+  return <Button component={Link} to={`/settings${to}`} {...look} />;
+}
+
+/** What the reader should know before the record itself. */
+export function ManifestAlerts({ view }: { view: ManifestView }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {view.notices.map(({ tone, text, link }) => (
+        <Alert key={text} severity={SEVERITY[tone]}>
+          {text}
+          {link && (
+            <TextLink component={Link} to={`/manifests/${link.manifestId}`} color="inherit" sx={{ ml: 1.5 }}>
+              {link.label}
+            </TextLink>
+          )}
+        </Alert>
+      ))}
+      {view.missing.length > 0 && (
+        <Alert severity="warning">
+          <AlertTitle>{t('Missing fields')}</AlertTitle>
+          {view.missingIntro}
+          <ul style={{ margin: '4px 0 0', paddingLeft: 18 }}>
+            {view.missing.map(({ key, label, place }) => (
+              <li key={key}>{place ? <FillButton label={label} place={place} /> : label}</li>
+            ))}
+          </ul>
+        </Alert>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { Box, Button } from '@mui/material';
+import { manifestFilters, type Manifest } from '@waste/core';
+import {
+  attentionOptions,
+  manifestMarks,
+  manifestName,
+  manifestStatusOptions,
+  useManifests,
+  useSession,
+  useWording,
+} from '@waste/frontend';
+import { useState } from 'react';
+import { FiArchive, FiFileText, FiX } from 'react-icons/fi';
+import { DataTable, TwoLines, type Column } from '../../components/DataTable';
+import { DownloadButton } from '../../components/DownloadButton';
+import { FilterDate, FilterSearch, FilterSelect } from '../../components/filters';
+import { ListCard } from '../../components/ListCard';
+import { Page } from '../../components/Page';
+import { FilterPicker } from '../../components/PickerField';
+import { StatusChip } from '../../components/StatusChip';
+import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { AuditPackDialog } from './AuditPackDialog';
+import { Marks } from './parts';
+
+const FILTERS = manifestFilters.keyof().options;
+
+export default function ManifestsPage() {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { role } = useSession().me;
+  const { values, bind, isFiltered, clear } = useUrlFilters(FILTERS);
+  const { list, query, empty } = useManifests(values);
+  const [packing, setPacking] = useState(false);
+  const hasSites = role === 'admin' || role === 'generator';
+
+  const columns: Column<Manifest>[] = [
+    {
+      heading: t('Number'),
+      width: 190,
+      cell: (manifest) => <TwoLines main={manifestName(manifest, wording)} detail={manifest.officialNumber} />,
+    },
+    { heading: t('Date'), width: 125, cell: (manifest) => format.date(manifest.date) },
+    { heading: t('Generator'), cell: (manifest) => manifest.generatorName },
+    { heading: t('Facility'), cell: (manifest) => <TwoLines main={manifest.facilityName} detail={manifest.plate} /> },
+    {
+      heading: t('Status'),
+      width: '24%',
+      cell: (manifest) => (
+        <Marks marks={manifestMarks(manifest, wording)}>
+          <StatusChip status={manifest.status} />
+        </Marks>
+      ),
+    },
+  ];
+  const filters = (
+    <>
+      <FilterSearch label={t('Number')} {...bind('number')} />
+      <FilterSelect label={t('Status')} options={manifestStatusOptions(wording)} {...bind('status')} />
+      <FilterSelect
+        label={t('Needs attention')}
+        allLabel={t('Any')}
+        options={attentionOptions(wording)}
+        {...bind('attention')}
+      />
+      <FilterSearch label={t('Waste code')} {...bind('code')} />
+      <Box sx={{ flexBasis: '100%', mt: -1.5 }} />
+      {role === 'admin' && <FilterPicker list="generators" label={t('Generator')} {...bind('generatorId')} />}
+      {hasSites && <FilterPicker list="sites" label={t('Site')} {...bind('siteId')} />}
+      <FilterDate label={t('From')} {...bind('from')} />
+      <FilterDate label={t('To')} {...bind('to')} />
+      {isFiltered && (
+        <Button color="secondary" startIcon={<FiX />} onClick={clear}>
+          {t('Clear filters')}
+        </Button>
+      )}
+    </>
+  );
+  const actions = (
+    <>
+      <DownloadButton<'getRegister'> name="getRegister" args={query} fileName="register.csv">
+        {t('Register (CSV)')}
+      </DownloadButton>
+      {hasSites && (
+        <Button variant="outlined" startIcon={<FiArchive />} onClick={() => setPacking(true)}>
+          {t('Audit pack')}
+        </Button>
+      )}
+    </>
+  );
+  return (
+    <Page
+      title={t('Manifests')}
+      intro={t('The register holds every line of the manifests that match the filters.')}
+      actions={actions}
+    >
+      <ListCard filters={filters}>
+        <DataTable
+          label={t('Manifests')}
+          list={list}
+          columns={columns}
+          rowLink={(manifest) => `/manifests/${manifest.id}`}
+          empty={{ icon: FiFileText, title: empty.title, text: empty.message }}
+        />
+      </ListCard>
+      {packing && <AuditPackDialog period={query} onClose={() => setPacking(false)} />}
+    </Page>
+  );
+}

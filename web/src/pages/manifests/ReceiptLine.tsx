@@ -1,0 +1,46 @@
+import { Box, Button, Card, Checkbox, FormControlLabel } from '@mui/material';
+import type { DialogForm, ReceiptLineForm } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { FiCopy } from 'react-icons/fi';
+import { TwoLines } from '../../components/DataTable';
+import { FieldRow } from '../../components/fields';
+import { Inputs } from './Inputs';
+import { Cluster, Marks } from './parts';
+
+export function ReceiptLine({ control, line }: { control: DialogForm['control']; line: ReceiptLineForm }) {
+  const { t } = useTranslation();
+  const [acceptance, ...rejection] = line.acceptance;
+  return (
+    <Card role="group" aria-label={line.title} sx={{ p: { xs: 2, sm: 3 }, display: 'grid', gap: 2 }}>
+      <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', gap: 1 }}>
+        <FormControlLabel
+          control={<Checkbox checked={line.included} onChange={line.toggle} />}
+          label={<TwoLines main={line.title} detail={line.origin} />}
+          slotProps={{ typography: { component: 'div' } }}
+        />
+        <Marks marks={line.about} />
+      </Box>
+      {acceptance && (
+        <>
+          <FieldRow>
+            <Inputs control={control} inputs={[...line.weight, ...line.handling]} />
+          </FieldRow>
+          <Marks marks={line.marks} />
+          <Cluster>
+            <Inputs control={control} inputs={[acceptance]} />
+            {line.treatAllAlike && (
+              <Button size="small" startIcon={<FiCopy />} onClick={line.treatAllAlike} sx={{ ml: 'auto' }}>
+                {t('Use this treatment for all')}
+              </Button>
+            )}
+          </Cluster>
+        </>
+      )}
+      {rejection.length > 0 && (
+        <FieldRow>
+          <Inputs control={control} inputs={rejection} />
+        </FieldRow>
+      )}
+    </Card>
+  );
+}
