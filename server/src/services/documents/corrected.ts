@@ -1,0 +1,55 @@
+import {
+  compareQuantities,
+  CORRECTABLE_FIELDS,
+  isLegalDiscrepancy,
+  subtract,
+  variance,
+  type CorrectableField,
+  type Correction,
+  type ManifestLine,
+  type Profile,
+} from '@waste/core';
+
+export type CorrectedLine = ManifestLine & {
+  /** The values that accepted corrections replaced, as they stand on the manifest. */
+  entered: Partial<Record<CorrectableField, string>>;
+};
+
+/** A line with its accepted corrections in place, and all that follows from them worked out again. */
+export function withCorrections(
+  rules: Profile,
+  line: ManifestLine,
+  corrections: Pick<Correction, 'batchId' | 'field' | 'newValue' | 'status' | 'decidedAt'>[],
+): CorrectedLine {
+  const accepted = corrections
+    .filter(({ batchId, status }) => batchId === line.batchId && status === 'accepted')
+    .sort((a, b) => String(a.decidedAt).localeCompare(String(b.decidedAt)));
+  if (accepted.length === 0) return { ...line, entered: {} };
+
+  const values = Object.fromEntries(accepted.map(({ field, newValue }) => [field, newValue]));
+  const entered = Object.fromEntries(
+    CORRECTABLE_FIELDS.filter((field) => field in values).map((field) => [field, line[field] ?? '']),
+  );
+  const next: ManifestLine = { ...line, ...values };
+  const { qtyReceived, unitReceived, densityKgPerM3, fields } = next;
+  if (!qtyReceived || !unitReceived) return { ...next, entered };
+
+  const qtyRejected = next.qtyRejected && compareQuantities(next.qtyRejected, '0') > 0 ? next.qtyRejected : null;
+  const collected = { qty: next.qtyCollected, unit: next.unit, densityKgPerM3, containerCount: fields.containerCount };
+  const received = {
+    qty: qtyReceived,
+    unit: unitReceived,
+    densityKgPerM3,
+    containerCount: fields.containerCountReceived,
+  };
+  const { flagged, percent } = variance(collected, received);
+  return {
+    ...next,
+    entered,
+    qtyRejected,
+    qtyAccepted: subtract(qtyReceived, qtyRejected ?? '0'),
+    varianceFlag: flagged,
+    variancePercent: percent,
+    discrepancyFlag: isLegalDiscrepancy(rules, collected, received),
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  exportQuestions,
+  fieldErrors,
+  fieldsOf,
+  fieldValue,
+  FORMATS,
+  phrase,
+  rulesFor,
+  withoutRepeats,
+  type ExportQuery,
+  type FieldOwner,
+  type FormatId,
+  type ManifestDetail,
+  type ManifestLine,
+  type MissingField,
+  type Subject,
+} from '@waste/core';
+import { ApiError } from '../../../errors';
+import { withCorrections } from '../corrected';
+
+const REQUIRED = 'This is required';
+
+const LABELS: Record<string, string> = { densityKgPerM3: 'Density', qtyReceived: 'Received quantity', name: 'Name' };
+
+/** Reads a manifest for an export. What is missing or wrong is noted as it is met, so that one refusal names it all. */
+export function exportSource(manifest: ManifestDetail, query: ExportQuery) {
+  const rules = rulesFor(manifest.organization, manifest.profileVersion);
+  const fields: Record<string, string> = {};
+  const labels = new Set<string>();
+  const missingFields: MissingField[] = [];
+
+  function reader({ owner, id, name, record }: Subject) {
+    const ruleOf = (key: string) => fieldsOf(rules, owner).find((field) => field.key === key);
+    const errors = fieldErrors(rules, owner, record);
+
+    function refuse(key: string, problem = REQUIRED): void {
+      const label = ruleOf(key)?.label ?? LABELS[key] ?? key;
+      fields[`${owner}.${key}`] = problem;
+      labels.add(`${label} (${name})`);
+      missingFields.push({
+        owner,
+        ownerId: id,
+        ownerName: name,
+        field: key,
+        label,
+        stage: ruleOf(key)?.requiredFrom ?? 'close',
+      });
+    }
+
+    /** In the form that a regulator expects; empty if it is not filled. */
+    function optional(key: string, format: FormatId | undefined = ruleOf(key)?.format): string {
+      const typed = fieldValue(record, key);
+      const value = typed && format ? FORMATS[format].read(typed) : typed;
+      const problem = errors[key] ?? (value === null && format && FORMATS[format].message);
+      if (problem) refuse(key, problem);
+      return value ?? typed;
+    }
+
+    function required(key: string, format?: FormatId): string {
+      if (fieldValue(record, key) === '') refuse(key);
+      return optional(key, format);
+    }
+    return { optional, required, refuse };
+  }
+
+  const of = (owner: FieldOwner, name: string, record: Subject['record'] & { id: string }) =>
+    reader({ owner, id: record.id, name, record });
+
+  /** The answer to one of `exportQuestions`. `read` gives null for one that is wrongly formed. */
+  function answer(
+    key: Exclude<keyof ExportQuery, 'format'>,
+    read: (typed: string) => string | null,
+    problem: string,
+  ): string {
+    const typed = query[key];
+    const value = typed ? read(typed) : null;
+    if (value === null) {
+      fields[key] = typed ? problem : REQUIRED;
+      labels.add(exportQuestions(query.format, manifest).find((question) => question.key === key)?.label ?? key);
+    }
+    return value ?? '';
+  }
+
+  const { organization, vehicle, facility } = manifest;
+  return {
+    manifest,
+    query,
+    answer,
+    own: of('manifest', manifest.number ?? manifest.generatorName, manifest),
+    carrier: of('organization', organization.name, organization),
+    vehicle: of('vehicle', vehicle.plate, vehicle),
+    facility: of('facility', facility.name, facility),
+    siteOf: ({ site }: ManifestLine) => of('site', site.name, site),
+    lines: manifest.lines.map((entered, i) => {
+      const line = withCorrections(rules, entered, manifest.corrections);
+      return {
+        ...line,
+        number: i + 1,
+        own: of('line', line.wasteType.name, { ...line, id: line.batchId }),
+        waste: of('wasteType', line.wasteType.name, line.wasteType),
+      };
+    }),
+    throwIfRefused(): void {
+      if (labels.size === 0) return;
+      const words = phrase('The export needs these filled or put right: {{fields}}', {
+        fields: [...labels].join('; '),
+      });
+      throw new ApiError(422, 'export_incomplete', words, { fields, missingFields: withoutRepeats(missingFields) });
+    },
+  };
+}
+
+export type ExportSource = ReturnType<typeof exportSource>;
+export type ExportLine = ExportSource['lines'][number];
+
+export interface Exported {
+  document: object;
+  /** The numbers of the lines whose amounts were rounded. */
+  rounded: number[];
+}
