@@ -1,7 +1,7 @@
 import type { EndpointName } from '@waste/core';
+import { createContext } from 'react';
 import { useForm, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { showFieldErrors, useWrite, type Args, type Outcome } from '../api';
-import { createContext } from 'react';
 import { useFormat } from '../format';
 import { resolverFor, type Checks, type FormInput } from './fields';
 

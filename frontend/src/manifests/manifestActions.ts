@@ -40,7 +40,7 @@ export function voidAction(setting: ManifestSetting): Action | undefined {
   if (!canAmend(setting)) return undefined;
   return defineAction({
     endpoint: 'voidManifest',
-    label: t('Void'),
+    label: t('Void manifest'),
     title: t('Void this manifest?'),
     intro: t('It stays on record, marked void. Its lines move to a new draft, which each party signs again.'),
     confirmLabel: t('Void manifest'),
