@@ -7,6 +7,7 @@ export * from './lifecycle/batchState';
 export * from './lifecycle/manifest';
 export * from './lifecycle/route';
 export * from './manifest/content';
+export * from './manifest/line';
 export * from './manifest/number';
 export * from './palette';
 export * from './phrase';

@@ -32,8 +32,8 @@ const treatmentInput = z.object({
   treatmentCode: c.text(20).optional(),
   treatmentNote: c.text(500).optional(),
 });
-/** A rejected quantity of 0 means that nothing was rejected. */
-const qtyRejected = z.union([z.literal([0, '0']).transform(() => undefined), c.quantity]);
+/** 0 means that nothing was rejected. A reason with no quantity rejects the whole batch. */
+export const qtyRejected = z.union([z.literal([0, '0']).transform(String), c.quantity]);
 
 export const receiptLineInput = z.object({
   batchId: c.id,

@@ -1,4 +1,5 @@
-import type { ManifestDetail } from '../contracts/manifests';
+import type { Addition, ManifestDetail } from '../contracts/manifests';
+import type { FieldOwner } from '../vocabulary';
 
 /** The part of a manifest that is frozen and hashed when it is issued, closed or made void. */
 export type ManifestContent = Pick<
@@ -18,3 +19,33 @@ export type ManifestContent = Pick<
   | 'lines'
   | 'additions'
 > & { signatures: { id: string; hash: string; batchIds: string[] }[] };
+
+/** The content with each addition filled in where it belongs. */
+export function withAdditions(content: ManifestContent, additions: Addition[]): ManifestContent {
+  if (additions.length === 0) return content;
+  function fill<Holder extends { fields: Record<string, string> }>(
+    holder: Holder,
+    owner: FieldOwner,
+    id?: string,
+  ): Holder {
+    return additions
+      .filter((addition) => addition.owner === owner && (id === undefined || addition.ownerId === id))
+      .reduce((filled, { field, value }) => {
+        const isOwn = owner !== 'manifest' && Object.hasOwn(filled, field);
+        return isOwn ? { ...filled, [field]: value } : { ...filled, fields: { ...filled.fields, [field]: value } };
+      }, holder);
+  }
+  return {
+    ...fill(content, 'manifest'),
+    organization: fill(content.organization, 'organization'),
+    generator: fill(content.generator, 'generator'),
+    vehicle: fill(content.vehicle, 'vehicle'),
+    facility: fill(content.facility, 'facility'),
+    lines: content.lines.map((line) => ({
+      ...fill(line, 'line', line.batchId),
+      site: fill(line.site, 'site', line.site.id),
+      wasteType: fill(line.wasteType, 'wasteType', line.wasteType.id),
+    })),
+    additions,
+  };
+}

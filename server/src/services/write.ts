@@ -6,8 +6,9 @@ import type { AuditedFact } from '../db/tables/records';
 import { wrongState } from '../errors';
 import type { Change, Topic } from '../gateways/live';
 import { hashRow, sha256 } from '../hashing';
-import { appendAudit, findReply, insertRows, lockOrganization, type FactRows } from '../models/audit';
+import { appendAudit, lockOrganization, type FactRows } from '../models/audit';
 import { toOrganization } from '../models/organizations';
+import { findRow, insertRows } from '../models/rows';
 
 export interface WriteCall {
   context: Context;
@@ -71,7 +72,7 @@ export async function write<Result extends object>(
 
   const { result, tx } = await context.db.transaction().execute(async (db) => {
     const head = await lockOrganization(db, caller.orgId);
-    const first = clientId && (await findReply(db, caller.id, clientId));
+    const first = clientId && (await findRow(db, 'replies', { userId: caller.id, clientId }));
     if (first) {
       if (first.digest !== digest)
         throw wrongState('client_id_reused', 'This clientId was already used for something else');

@@ -1,0 +1,36 @@
+import type { EventType, Page } from '@waste/core';
+import type { Caller } from '../context';
+import type { Db } from '../db/tables';
+import type { EventRow } from '../db/tables/records';
+import { matching, toPage, type PageQuery } from './paging';
+import { scopeOf } from './scope';
+
+interface EventFilters {
+  id?: string;
+  batchId?: string | undefined;
+  type?: EventType | undefined;
+}
+
+export async function pageOfEvents(
+  db: Db,
+  caller: Caller,
+  { limit, cursor, ...filters }: PageQuery & EventFilters,
+): Promise<Page<EventRow>> {
+  const ofBatches = db.selectFrom('events').innerJoin('batches', 'batches.id', 'events.batchId').selectAll('events');
+  // The scope on `events` only picks the index; the batch's scope decides.
+  const indexed = caller.role === 'generator' ? scopeOf(caller) : { orgId: caller.orgId };
+  let query = matching(
+    matching(ofBatches, 'batches', scopeOf(caller)),
+    'events',
+    filters.id || filters.batchId ? filters : { ...indexed, ...filters },
+  );
+  if (cursor) query = query.where('position', '<', cursor);
+  return toPage(
+    await query
+      .orderBy('position', 'desc')
+      .limit(limit + 1)
+      .execute(),
+    limit,
+    (row) => row.position,
+  );
+}

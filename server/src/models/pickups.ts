@@ -1,0 +1,158 @@
+import type { Batch, BatchStatus, Page, PickupRequest, RequestStatus, Stop, StopStatus } from '@waste/core';
+import type { Caller } from '../context';
+import type { Db } from '../db/tables';
+import { fetchPage, mapPage, matching, type PageQuery } from './paging';
+import { scopeOf } from './scope';
+
+// Requests, batches and stops as lists show them: each with the names of its generator, site and waste type.
+
+const NAMES = [
+  'generators.legalName as generatorName',
+  'sites.name as siteName',
+  'wasteTypes.code as wasteCode',
+  'wasteTypes.name as wasteName',
+  'wasteTypes.hazardous',
+] as const;
+const PLACE = ['sites.address', 'sites.lat', 'sites.lng'] as const;
+
+interface PickupFilters {
+  id?: string | string[];
+  generatorId?: string | undefined;
+  siteId?: string | undefined;
+  wasteTypeId?: string | undefined;
+}
+
+function withHazard<Row extends { hazardous: number }>(row: Row) {
+  return { ...row, hazardous: row.hazardous === 1 };
+}
+
+function requestsQuery(db: Db) {
+  return db
+    .selectFrom('requests')
+    .innerJoin('sites', 'sites.id', 'requests.siteId')
+    .innerJoin('generators', 'generators.id', 'requests.generatorId')
+    .innerJoin('wasteTypes', 'wasteTypes.id', 'requests.wasteTypeId')
+    .selectAll('requests')
+    .select([...NAMES, ...PLACE, 'wasteTypes.densityKgPerM3']);
+}
+
+export async function readRequest(db: Db, id: string): Promise<PickupRequest> {
+  return withHazard(await requestsQuery(db).where('requests.id', '=', id).executeTakeFirstOrThrow());
+}
+
+export async function pageOfRequests(
+  db: Db,
+  caller: Caller,
+  { limit, cursor, ...filters }: PageQuery & PickupFilters & { status?: RequestStatus[] | undefined },
+): Promise<Page<PickupRequest>> {
+  const query = matching(matching(requestsQuery(db), 'requests', scopeOf(caller)), 'requests', filters);
+  return mapPage(await fetchPage(query, 'requests.id', { limit, cursor }), withHazard);
+}
+
+function batchesQuery(db: Db) {
+  return db
+    .selectFrom('batches')
+    .innerJoin('sites', 'sites.id', 'batches.siteId')
+    .innerJoin('generators', 'generators.id', 'batches.generatorId')
+    .innerJoin('wasteTypes', 'wasteTypes.id', 'batches.wasteTypeId')
+    .select([
+      'batches.id',
+      'requestId',
+      'manifestId',
+      'batches.generatorId',
+      'siteId',
+      'wasteTypeId',
+      ...NAMES,
+      'status',
+    ])
+    .select(['estQty', 'estUnit', 'qtyCollected', 'unit', 'qtyReceived', 'qtyRejected', 'unitReceived', 'treatment'])
+    .select(['rejectionOpen', 'updatedAt']);
+}
+
+function toBatch(row: Awaited<ReturnType<ReturnType<typeof batchesQuery>['executeTakeFirstOrThrow']>>): Batch {
+  return { ...row, hazardous: row.hazardous === 1, rejectionOpen: row.rejectionOpen === 1 };
+}
+
+export async function readBatches(db: Db, ids: string[]): Promise<Batch[]> {
+  if (ids.length === 0) return [];
+  return (await batchesQuery(db).where('batches.id', 'in', ids).orderBy('batches.id').execute()).map(toBatch);
+}
+
+interface BatchFilters extends PickupFilters {
+  status?: BatchStatus[] | undefined;
+  requestId?: string | undefined;
+  manifestId?: string | undefined;
+  rejectionOpen?: boolean | undefined;
+}
+
+export async function pageOfBatches(
+  db: Db,
+  caller: Caller,
+  { limit, cursor, manifestId, ...filters }: PageQuery & BatchFilters,
+): Promise<Page<Batch>> {
+  let query = matching(matching(batchesQuery(db), 'batches', scopeOf(caller)), 'batches', filters);
+  if (manifestId)
+    query = query.where(
+      'batches.id',
+      'in',
+      db.selectFrom('lines').select('batchId').where('lines.manifestId', '=', manifestId),
+    );
+  return mapPage(await fetchPage(query, 'batches.id', { limit, cursor }), toBatch);
+}
+
+function stopsQuery(db: Db) {
+  return db
+    .selectFrom('stops')
+    .innerJoin('requests', 'requests.id', 'stops.requestId')
+    .innerJoin('sites', 'sites.id', 'stops.siteId')
+    .innerJoin('generators', 'generators.id', 'stops.generatorId')
+    .innerJoin('wasteTypes', 'wasteTypes.id', 'stops.wasteTypeId')
+    .select([
+      'stops.id',
+      'stops.routeId',
+      'stops.requestId',
+      'stops.batchId',
+      'stops.seq',
+      'stops.status',
+      'stops.skipReason',
+    ])
+    .select([
+      'stops.generatorId',
+      'stops.siteId',
+      'stops.wasteTypeId',
+      ...NAMES,
+      ...PLACE,
+      'requests.estQty',
+      'requests.unit',
+    ]);
+}
+
+/** A removed stop too, since a driver's late command is answered with it. */
+export async function readStop(db: Db, id: string): Promise<Stop> {
+  return withHazard(await stopsQuery(db).where('stops.id', '=', id).executeTakeFirstOrThrow());
+}
+
+export async function readStopsOfRoutes(db: Db, routeIds: string[]): Promise<Stop[]> {
+  if (routeIds.length === 0) return [];
+  const query = stopsQuery(db).where('stops.routeId', 'in', routeIds).where('removedInVersion', 'is', null);
+  return (await query.orderBy('stops.seq').orderBy('stops.id').execute()).map(withHazard);
+}
+
+interface StopFilters {
+  id?: string;
+  routeId?: string | undefined;
+  requestId?: string | undefined;
+  status?: StopStatus | undefined;
+}
+
+export async function pageOfStops(
+  db: Db,
+  caller: Caller,
+  { limit, cursor, ...filters }: PageQuery & StopFilters,
+): Promise<Page<Stop>> {
+  const onRoutes = stopsQuery(db)
+    .innerJoin('routes', 'routes.id', 'stops.routeId')
+    .where('removedInVersion', 'is', null);
+  const scoped = matching(onRoutes.where('stops.orgId', '=', caller.orgId), 'routes', scopeOf(caller));
+  return mapPage(await fetchPage(matching(scoped, 'stops', filters), 'stops.id', { limit, cursor }), withHazard);
+}

@@ -1,0 +1,130 @@
+import type { Page, Route, RouteStatus, StopStatus } from '@waste/core';
+import type { Caller } from '../context';
+import type { Db } from '../db/tables';
+import { fetchPage, matching, type PageQuery } from './paging';
+import { runPrepared } from './rows';
+import { scopeOf } from './scope';
+
+export type RouteHead = Omit<Route, 'stops'>;
+
+function routesQuery(db: Db) {
+  return db
+    .selectFrom('routes')
+    .innerJoin('users', 'users.id', 'routes.driverId')
+    .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .innerJoin('facilities', 'facilities.id', 'routes.facilityId')
+    .select([
+      'routes.id',
+      'routes.orgId',
+      'date',
+      'status',
+      'routes.version',
+      'driverId',
+      'vehicleId',
+      'routes.facilityId',
+    ])
+    .select([
+      'users.name as driverName',
+      'users.lastSeenAt as driverLastSeenAt',
+      'plate',
+      'facilities.name as facilityName',
+    ])
+    .select(['startedAt', 'departedAt', 'completedAt']);
+}
+
+export function readRouteHead(db: Db, id: string): Promise<RouteHead> {
+  return routesQuery(db).where('routes.id', '=', id).executeTakeFirstOrThrow();
+}
+
+interface RouteFilters {
+  status?: RouteStatus[] | undefined;
+  date?: string | undefined;
+  driverId?: string | undefined;
+  vehicleId?: string | undefined;
+  facilityId?: string | undefined;
+}
+
+export function pageOfRoutes(
+  db: Db,
+  caller: Caller,
+  { limit, cursor, ...filters }: PageQuery & RouteFilters,
+): Promise<Page<RouteHead>> {
+  return fetchPage(matching(matching(routesQuery(db), 'routes', scopeOf(caller)), 'routes', filters), 'routes.id', {
+    limit,
+    cursor,
+  });
+}
+
+/** A driver's unfinished routes up to a day, and any other whose waste is still on their truck. */
+export async function findWorkingRouteIds(db: Db, driver: Caller, lastDay: string): Promise<string[]> {
+  const carrying = db
+    .selectFrom('batches')
+    .select('routeId')
+    .where('batches.orgId', '=', driver.orgId)
+    .where('batches.status', 'in', ['collected', 'in_transit'])
+    .where('batches.driverId', '=', driver.id);
+  const assigned = db
+    .selectFrom('routes')
+    .select('id as routeId')
+    .where('orgId', '=', driver.orgId)
+    .where('status', 'in', ['planned', 'in_progress'])
+    .where('driverId', '=', driver.id)
+    .where((route) => route.or([route('date', '<=', lastDay), route('status', '=', 'in_progress')]));
+  return (await carrying.union(assigned).execute()).flatMap((row) => row.routeId ?? []);
+}
+
+interface LoadFilters {
+  plate?: string | undefined;
+  stage?: 'expected' | 'in_transit' | undefined;
+}
+
+/** The routes with batches that this operator's facility has still to receive. */
+export function pageOfLoadIds(
+  db: Db,
+  operator: Caller,
+  { plate, stage, ...page }: PageQuery & LoadFilters,
+): Promise<Page<{ id: string }>> {
+  const squeeze = (text: string) => text.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
+  let query = db
+    .selectFrom('batches')
+    .innerJoin('vehicles', 'vehicles.id', 'batches.vehicleId')
+    .select('batches.routeId as id')
+    .$narrowType<{ id: string }>()
+    .where('batches.orgId', '=', operator.orgId)
+    .where('batches.status', 'in', ['scheduled', 'collected', 'in_transit'])
+    .groupBy('batches.routeId');
+  if (plate) {
+    query = query.where(({ fn, val, eb }) => {
+      const bare = fn('replace', [fn('replace', [fn('upper', ['plate']), val(' '), val('')]), val('-'), val('')]);
+      return eb(bare, 'like', `%${squeeze(plate)}%`);
+    });
+  }
+  if (stage)
+    query = query.having(
+      (row) => row.fn.count('batches.id').filterWhere('batches.status', '=', 'in_transit'),
+      stage === 'in_transit' ? '>' : '=',
+      0,
+    );
+  return fetchPage(matching(query, 'batches', scopeOf(operator)), 'batches.routeId', page);
+}
+
+/** How far a route has come: its stops that are not collected, and the kinds of batch that it picked up. */
+export async function tallyRoute(db: Db, routeId: string) {
+  const stops = await runPrepared(db, 'tally stops', [routeId], () =>
+    db
+      .selectFrom('stops')
+      .select((row) => ['status', row.fn.countAll<number>().as('count')])
+      .where('routeId', '=', routeId)
+      .where('removedInVersion', 'is', null)
+      .groupBy('status'),
+  );
+  const batches = await runPrepared(db, 'tally batches', [routeId], () =>
+    db.selectFrom('batches').select(['status', 'driverId', 'facilityId']).distinct().where('routeId', '=', routeId),
+  );
+  const count = (status: StopStatus) => stops.find((row) => row.status === status)?.count ?? 0;
+  return {
+    pendingStops: count('pending'),
+    skippedStops: count('skipped'),
+    carried: batches.filter((row) => row.status !== 'scheduled'),
+  };
+}

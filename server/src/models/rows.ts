@@ -1,0 +1,134 @@
+import { sql, type Compilable, type CompiledQuery, type Selectable } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db, Tables } from '../db/tables';
+
+// Plain reads and writes by column, for rows that the caller's scope has already reached.
+
+export type Table = keyof Tables;
+export type Row<T extends Table> = Selectable<Tables[T]>;
+/** Each column equals its value, or is one of a list. */
+export type Match<T extends Table> = {
+  [Column in keyof Row<T>]?: NonNullable<Row<T>[Column]> | NonNullable<Row<T>[Column]>[];
+};
+
+/** Both databases cap a statement's parameters, and no table has more than 50 columns. */
+const ROWS_PER_INSERT = 500;
+const compiledByDialect = new WeakMap<object, LRUCache<string, CompiledQuery>>();
+
+/**
+ * Runs a query that is built only once for each `shape`, since building costs more than SQLite takes to run it.
+ * `parameters` are the values that `build` binds, in order.
+ */
+export async function runPrepared<Result>(
+  db: Db,
+  shape: string,
+  parameters: unknown[],
+  build: () => Compilable<Result>,
+): Promise<Result[]> {
+  const dialect = db.getExecutor().adapter.constructor;
+  let compiled = compiledByDialect.get(dialect);
+  if (!compiled)
+    compiledByDialect.set(
+      dialect,
+      (compiled = new LRUCache({ maxSize: 2_000_000, sizeCalculation: (query) => query.sql.length * 20 })),
+    );
+  let query = compiled.get(shape);
+  if (!query) compiled.set(shape, (query = { ...build().compile(), parameters: [] }));
+  return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+}
+
+function conditions(match: object) {
+  const entries = Object.entries(match) as [string, unknown][];
+  return {
+    empty: entries.some(([, value]) => Array.isArray(value) && value.length === 0),
+    shape: entries.map(([column, value]) => (Array.isArray(value) ? `${column}*${value.length}` : column)).join(),
+    parameters: entries.flatMap(([, value]) => value),
+    where: () =>
+      sql<boolean>`${sql.join(
+        entries.map(([column, value]) => sql`${sql.ref(column)} in (${sql.join([value].flat())})`),
+        sql` and `,
+      )}`,
+  };
+}
+
+export async function findRows<T extends Table>(
+  db: Db,
+  table: T,
+  match: Match<T>,
+  orderBy?: keyof Row<T> & string,
+): Promise<Row<T>[]> {
+  const { empty, shape, parameters, where } = conditions(match);
+  if (empty) return [];
+  const rows = await runPrepared(db, `select ${table} ${shape} ${orderBy}`, parameters, () => {
+    const query = db.selectFrom<Table>(table).selectAll().where(where());
+    return orderBy ? query.orderBy(sql.ref(orderBy)) : query;
+  });
+  return rows as Row<T>[];
+}
+
+export async function findRow<T extends Table>(db: Db, table: T, match: Match<T>): Promise<Row<T> | undefined> {
+  return (await findRows(db, table, match))[0];
+}
+
+/** For a row that another row refers to, and so must exist. */
+export async function getRow<T extends Table>(db: Db, table: T, id: string): Promise<Row<T>> {
+  const row = await findRow(db, table, { id } as Match<Table> as Match<T>);
+  if (!row) throw new Error(`${table} ${id} is missing`);
+  return row;
+}
+
+export async function insertRows<T extends Table>(db: Db, table: T, rows: Row<T>[]): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Row<T>)[];
+  for (let i = 0; i < rows.length; i += ROWS_PER_INSERT) {
+    const some = rows.slice(i, i + ROWS_PER_INSERT);
+    const parameters = some.flatMap((row) => columns.map((column) => row[column]));
+    await runPrepared(db, `insert ${table} ${columns.join()} ${some.length}`, parameters, () =>
+      db.insertInto<Table>(table).values(some as never),
+    );
+  }
+}
+
+export async function updateRows<T extends Table>(
+  db: Db,
+  table: T,
+  match: Match<T>,
+  changes: Partial<Row<T>>,
+): Promise<void> {
+  const { empty, shape, parameters, where } = conditions(match);
+  if (empty) return;
+  await runPrepared(
+    db,
+    `update ${table} ${Object.keys(changes).join()} ${shape}`,
+    [...Object.values(changes), ...parameters],
+    () =>
+      db
+        .updateTable(table as 'routes')
+        .set(changes as never)
+        .where(where()),
+  );
+}
+
+/** Writes only the columns that differ, and returns the row as it then stands. */
+export async function saveChanges<T extends Table>(
+  db: Db,
+  table: T,
+  row: Row<T> & { id: string },
+  changes: Partial<Row<T>>,
+): Promise<Row<T>> {
+  const differing = Object.entries(changes).filter(
+    ([column, value]) => value !== undefined && value !== row[column as keyof Row<T>],
+  );
+  if (differing.length === 0) return row;
+  const changed = Object.fromEntries(differing) as Partial<Row<T>>;
+  await updateRows(db, table, { id: row.id } as Match<Table> as Match<T>, changed);
+  return { ...row, ...changed };
+}
+
+export async function deleteRows<T extends Table>(db: Db, table: T, match: Match<T>): Promise<void> {
+  const { empty, where } = conditions(match);
+  if (!empty)
+    await db
+      .deleteFrom(table as 'routes')
+      .where(where())
+      .execute();
+}

@@ -1,0 +1,121 @@
+import { checkGeofence, geofenceNote, phrase, rulesFor, type EventFlag, type Site } from '@waste/core';
+import type { Call, Reply } from '../../context';
+import type { BatchRow, RouteRow, RouteVersionRow, StopRow } from '../../db/tables/records';
+import { found, invalid, wrongState } from '../../errors';
+import { findRow, saveChanges } from '../../models/rows';
+import { claimBatch } from '../batches/claim';
+import { timeFlags, toEvent, type NewEvent } from '../batches/events';
+import { recordEvents, stateOf } from '../batches/settle';
+import { raiseConflict, type Clash } from '../conflicts/raise';
+import { loadHistory } from '../history';
+import { checkLineFields } from '../manifests/fields';
+import { putOnManifest } from '../manifests/lines';
+import { settleManifests } from '../manifests/settle';
+import { notify } from '../notify';
+import { settleRoute } from '../routes/settle';
+import { carriageOf } from '../routes/versions';
+import { recordSignature } from '../signatures/record';
+import { write, type Tx } from '../write';
+import { departureEvent } from './depart';
+import { positionOf, shownStop } from './shown';
+
+/** Measures again, and refuses a missing reason, unless the phone may have measured to where the site used to be. */
+function locate(body: Call<'collectStop'>['body'], stop: StopRow, shown: Site, current: Site) {
+  const position = positionOf(body);
+  const accuracyM = position && (body.accuracyM ?? null);
+  const check = checkGeofence(shown, position && { ...position, accuracyM });
+  const locationReason = body.locationReason || null;
+  const moved = [shown, current].some((site) => site.lat !== stop.lat || site.lng !== stop.lng);
+  if (check.needsReason && !locationReason && !(moved && position)) {
+    throw invalid({
+      locationReason: position
+        ? 'Give a reason: this position is not surely within 300 m of the site'
+        : 'Give a reason: there is no position',
+    });
+  }
+  const flags: EventFlag[] = moved ? ['site_moved'] : [];
+  return {
+    ...position,
+    accuracyM,
+    distanceM: check.distanceM,
+    locationReason,
+    note: geofenceNote(check, locationReason),
+    flags,
+  };
+}
+
+interface Found {
+  stop: StopRow;
+  route: RouteRow;
+  version: RouteVersionRow;
+  batch: BatchRow;
+  isSecond: boolean;
+}
+
+/** How this collection differs from what the office last planned, if it does. */
+function clashOf(tx: Tx, { stop, route, version, batch, isSecond }: Found): Clash | null {
+  if (isSecond) return 'collected_twice';
+  const movedOn = batch.status === 'cancelled' || (batch.status === 'scheduled' && batch.stopId !== stop.id);
+  if (stop.removedInVersion !== null || movedOn) return 'stop_removed';
+  if (route.driverId !== version.driverId) return 'driver_changed';
+  if ((['date', 'vehicleId', 'facilityId'] as const).some((part) => route[part] !== version[part]))
+    return 'route_changed';
+  return tx.importedBy ? 'imported' : null;
+}
+
+export const collectStop = (call: Call<'collectStop'>): Reply<'collectStop'> =>
+  write(call, async (tx) => {
+    const { body } = call;
+    const { stop, route, version, plannedAt } = await shownStop(tx, call.id, body.routeVersion);
+    const { batch, own, isSecond } = await claimBatch(tx, stop, (candidate) => candidate.qtyCollected === null);
+    if (own.some((other) => other.qtyCollected !== null && other.driverId === tx.caller.id))
+      throw wrongState('already_collected', 'You have already collected this stop');
+    if (tx.clientId && (await findRow(tx.db, 'events', { id: tx.clientId })))
+      throw wrongState('client_id_reused', 'This clientId was already used for something else');
+
+    const carriage = carriageOf(stop, version);
+    const history = await loadHistory(tx.db, tx.org.id, [carriage]);
+    const parties = history.parties(carriage, carriage.asOf);
+    const { site, wasteType } = parties;
+    if (wasteType.hazardous && body.photoCount === 0)
+      throw invalid({ photoCount: 'Hazardous waste needs at least one photo' });
+    const fields = checkLineFields(rulesFor(parties.organization), 'driver', body.fields, 'fields.');
+    const { flags, ...place } = locate(body, stop, site, history.record(site.id));
+
+    const { qty, unit, photoCount, at } = body;
+    const signature = await recordSignature(tx, 'generator', body.signature, body.signature.signedAt ?? at, [
+      { ...parties, stopId: stop.id, qty, unit },
+    ]);
+    const collected: NewEvent = {
+      ...{ id: tx.clientId ?? undefined, batch, type: 'collected', at, photoCount, carriage, ...place },
+      flags: [...flags, ...timeFlags(tx, at, plannedAt)],
+      details: { qty, unit, densityKgPerM3: wasteType.densityKgPerM3, fields, signatureId: signature.id },
+    };
+    const departure = await findRow(tx.db, 'departures', { routeId: route.id, driverId: tx.caller.id });
+    const { rows, batches } = await recordEvents(tx, [
+      collected,
+      ...(departure ? [departureEvent(departure, batch)] : []),
+    ]);
+    const [event, carried] = [found(rows[0]), found(batches[0])];
+
+    if (stop.status !== 'collected')
+      await saveChanges(tx.db, 'stops', stop, {
+        status: 'collected',
+        skipReason: null,
+        removedInVersion: null,
+        batchId: batch.id,
+      });
+    const signatures = {
+      generatorSignatureId: signature.id,
+      receiverSignatureId: stateOf(carried).receipt?.signatureId ?? null,
+    };
+    const manifestId = await putOnManifest(tx, stop, version, parties, carried, signatures);
+    await settleManifests(tx, [manifestId]);
+    await settleRoute(tx, route);
+
+    const clash = clashOf(tx, { stop, route, version, batch, isSecond });
+    if (clash) await raiseConflict(tx, clash, { stop, batchId: batch.id, eventId: event.id, site: site.name });
+    const words = phrase('{{waste}} was collected at {{site}}', { waste: wasteType.name, site: site.name });
+    await notify(tx, { to: { generatorId: stop.generatorId }, kind: 'collected', words, about: ['batches', batch.id] });
+    return toEvent(tx.caller, event, []);
+  });

@@ -1,0 +1,113 @@
+import { phrase } from '@waste/core';
+import { v7 as newId } from 'uuid';
+import type { Call, Reply } from '../../context';
+import { fromJson, toJson } from '../../db/tables/columns';
+import type { BatchRow, DepartureRow, RouteRow } from '../../db/tables/records';
+import { findRow, findRows, getRow } from '../../models/rows';
+import { timeFlags, type NewEvent } from '../batches/events';
+import { recordEvents } from '../batches/settle';
+import { raiseConflict } from '../conflicts/raise';
+import { distinct } from '../lists';
+import { settleManifests } from '../manifests/settle';
+import { notify, type Notice } from '../notify';
+import { readRoute } from '../routes/read';
+import { settleRoute } from '../routes/settle';
+import { isLive, withdrawStops } from '../routes/stops';
+import { addFacts, write, type Tx } from '../write';
+import { positionOf, shownRoute, type ShownRoute } from './shown';
+
+export const startRoute = (call: Call<'startRoute'>): Reply<'startRoute'> =>
+  write(call, async (tx) => {
+    const { route } = await shownRoute(tx, call.id, call.body.routeVersion);
+    const isTheirs = route.driverId === tx.caller.id;
+    tx.detail.at = call.body.at;
+    await settleRoute(tx, route, isTheirs ? { startedAt: route.startedAt ?? call.body.at ?? tx.now } : {});
+    return readRoute(tx.db, tx.caller, route.id);
+  });
+
+/** A departure is stored once, and reaches each batch when that batch's collection has arrived. */
+export function departureEvent(
+  { driverId, driverName, at, lat, lng, clientId, flags }: DepartureRow,
+  batch: BatchRow,
+): NewEvent {
+  return {
+    batch,
+    type: 'in_transit',
+    actorId: driverId,
+    actorName: driverName,
+    at,
+    lat,
+    lng,
+    clientId,
+    flags: fromJson(flags),
+  };
+}
+
+/** Stops that were added after the version on the phone will not be collected on this trip. */
+async function reopenUnseenStops(tx: Tx, { route, version }: ShownRoute): Promise<RouteRow> {
+  const unseen = (await findRows(tx.db, 'stops', { routeId: route.id })).filter(
+    (stop) => isLive(stop) && stop.addedInVersion > version.version,
+  );
+  for (const stop of unseen)
+    await raiseConflict(tx, 'stop_unseen', {
+      stop,
+      batchId: stop.batchId,
+      site: (await getRow(tx.db, 'sites', stop.siteId)).name,
+    });
+  return unseen.length > 0 ? withdrawStops(tx, route, unseen) : route;
+}
+
+async function depart(tx: Tx, shown: ShownRoute, body: Call<'departRoute'>['body']): Promise<void> {
+  const { id: routeId, driverId } = shown.route;
+  const departure: DepartureRow = {
+    ...{
+      id: newId(),
+      orgId: tx.org.id,
+      routeId,
+      driverId: tx.caller.id,
+      driverName: tx.caller.name,
+      clientId: tx.clientId,
+    },
+    ...{ at: body.at ?? tx.now, recordedAt: tx.now, lat: null, lng: null },
+    ...positionOf(body),
+    flags: toJson(timeFlags(tx, body.at, shown.plannedAt)),
+  };
+  await addFacts(tx, 'departures', [departure]);
+  const onTruck = (await findRows(tx.db, 'batches', { routeId })).filter(
+    (batch) => batch.driverId === tx.caller.id && batch.qtyCollected !== null,
+  );
+  const { batches } = await recordEvents(
+    tx,
+    onTruck.map((batch) => departureEvent(departure, batch)),
+  );
+  await settleManifests(
+    tx,
+    batches.map((batch) => batch.manifestId),
+  );
+
+  if (driverId === tx.caller.id)
+    await settleRoute(tx, await reopenUnseenStops(tx, shown), { departedAt: departure.at });
+  else await settleRoute(tx, shown.route);
+
+  const words = phrase('{{plate}} is on its way', {
+    plate: (await getRow(tx.db, 'vehicles', shown.version.vehicleId)).plate,
+  });
+  const facilityIds = distinct(batches.map((batch) => (batch.status === 'in_transit' ? batch.facilityId : null)));
+  await notify(
+    tx,
+    ...facilityIds.map((facilityId): Notice => ({
+      to: { facilityId },
+      kind: 'load_on_its_way',
+      words,
+      about: ['routes', routeId],
+    })),
+  );
+}
+
+export const departRoute = (call: Call<'departRoute'>): Reply<'departRoute'> =>
+  write(call, async (tx) => {
+    const shown = await shownRoute(tx, call.id, call.body.routeVersion);
+    if (!(await findRow(tx.db, 'departures', { routeId: call.id, driverId: tx.caller.id })))
+      await depart(tx, shown, call.body);
+    return readRoute(tx.db, tx.caller, call.id);
+  });

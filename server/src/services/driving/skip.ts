@@ -1,0 +1,55 @@
+import { phrase } from '@waste/core';
+import type { Call, Reply } from '../../context';
+import { found, wrongState } from '../../errors';
+import { readStop } from '../../models/pickups';
+import { deleteRows, findRow, getRow, saveChanges } from '../../models/rows';
+import { timeFlags } from '../batches/events';
+import { recordEvents } from '../batches/settle';
+import { raiseConflict } from '../conflicts/raise';
+import { settleManifests } from '../manifests/settle';
+import { notify, type Notice } from '../notify';
+import { settleRoute } from '../routes/settle';
+import { carriageOf } from '../routes/versions';
+import { write } from '../write';
+import { positionOf, shownStop } from './shown';
+
+/** A late skip touches only its own stop: a request that has been planned again stays planned. */
+export const skipStop = (call: Call<'skipStop'>): Reply<'skipStop'> =>
+  write(call, async (tx) => {
+    const { reason, at, routeVersion } = call.body;
+    const { stop, route, version, plannedAt } = await shownStop(tx, call.id, routeVersion);
+    const line = await findRow(tx.db, 'lines', { stopId: stop.id, driverId: tx.caller.id, active: 1 });
+    if (line?.batchId) throw wrongState('already_collected', 'You have already collected this stop');
+
+    const before = await getRow(tx.db, 'batches', stop.batchId);
+    const skipped = {
+      batch: before,
+      type: 'skipped',
+      note: reason,
+      at,
+      flags: timeFlags(tx, at, plannedAt),
+      carriage: carriageOf(stop, version),
+    } as const;
+    const batch = found((await recordEvents(tx, [{ ...skipped, ...positionOf(call.body) }])).batches[0]);
+    if (stop.status === 'pending') await saveChanges(tx.db, 'stops', stop, { status: 'skipped', skipReason: reason });
+    if (line) {
+      // The driver's signature named it, and its manifest need wait no longer.
+      await deleteRows(tx.db, 'lines', { id: line.id });
+      await settleManifests(tx, [line.manifestId]);
+    }
+    await settleRoute(tx, route);
+
+    const view = await readStop(tx.db, stop.id);
+    if (batch.stopId === stop.id && batch.qtyCollected === null && batch.qtyReceived !== null) {
+      await raiseConflict(tx, 'receipt_not_collected', { stop, batchId: batch.id, site: view.siteName });
+    }
+    const words = phrase('{{waste}} was not collected at {{site}}: {{reason}}', {
+      waste: view.wasteName,
+      site: view.siteName,
+      reason,
+    });
+    const notice: Omit<Notice, 'to'> = { kind: 'not_collected', words, about: ['batches', batch.id] };
+    if (batch.status !== before.status)
+      await notify(tx, { ...notice, to: 'admins' }, { ...notice, to: { generatorId: stop.generatorId } });
+    return view;
+  });

@@ -1,0 +1,59 @@
+import type { Carriage, Facility, Generator, Organization, Site, Vehicle, WasteType } from '@waste/core';
+import type { Db } from '../db/tables';
+import type { RevisionRow } from '../db/tables/setup';
+import { findRows } from '../models/rows';
+import { distinct, groupBy } from './lists';
+
+/** The Setup records behind one line of a manifest. */
+export interface Parties {
+  organization: Organization;
+  generator: Generator;
+  site: Site;
+  wasteType: WasteType;
+  vehicle: Vehicle;
+  facility: Facility;
+}
+
+type PartyIds = Pick<Carriage, 'generatorId' | 'siteId' | 'wasteTypeId' | 'vehicleId' | 'facilityId'>;
+
+/** Setup records as they stood at any place in the audit chain. */
+export interface History {
+  /** The newest revision if `asOf` is left out. */
+  record<Record>(id: string, asOf?: number): Record;
+  parties(ids: PartyIds, asOf?: number): Parties;
+  revisionsOf(id: string): RevisionRow[];
+}
+
+export async function loadHistory(db: Db, orgId: string, uses: Partial<PartyIds>[]): Promise<History> {
+  const ids = distinct([
+    orgId,
+    ...uses.flatMap((use) => [use.generatorId, use.siteId, use.wasteTypeId, use.vehicleId, use.facilityId]),
+  ]);
+  const rows = await findRows(db, 'revisions', { recordId: ids });
+  const revisions = groupBy(
+    rows.sort((a, b) => a.seq - b.seq),
+    (row) => row.recordId,
+  );
+  const parsed = new Map<RevisionRow, unknown>();
+  const revisionsOf = (id: string) => revisions.get(id) ?? [];
+
+  function record<Record>(id: string, asOf = Infinity): Record {
+    const revision = revisionsOf(id).findLast((row) => row.seq <= asOf) ?? revisionsOf(id)[0];
+    if (!revision) throw new Error(`Record ${id} has no revision`);
+    if (!parsed.has(revision)) parsed.set(revision, JSON.parse(revision.record));
+    return parsed.get(revision) as Record;
+  }
+
+  return {
+    record,
+    revisionsOf,
+    parties: (use, asOf) => ({
+      organization: record(orgId, asOf),
+      generator: record(use.generatorId, asOf),
+      site: record(use.siteId, asOf),
+      wasteType: record(use.wasteTypeId, asOf),
+      vehicle: record(use.vehicleId, asOf),
+      facility: record(use.facilityId, asOf),
+    }),
+  };
+}

@@ -1,0 +1,154 @@
+import {
+  compareQuantities,
+  correctingRole,
+  phrase,
+  qtyRejected,
+  quantity,
+  rulesFor,
+  treatment,
+  type BatchState,
+  type CorrectableField,
+  type Profile,
+} from '@waste/core';
+import { v7 as newId } from 'uuid';
+import * as z from 'zod';
+import type { Call, Reply } from '../../context';
+import type { BatchRow, CorrectionRow, ManifestRow } from '../../db/tables/records';
+import { forbidden, found, invalid, parse, wrongState } from '../../errors';
+import { findManifest } from '../../models/manifests';
+import { findRow, getRow, insertRows, saveChanges } from '../../models/rows';
+import { findInScope } from '../../models/scope';
+import { readersOf, recordEvents, stateOf } from '../batches/settle';
+import { notify } from '../notify';
+import { treatmentCodeError } from '../receiving/outcome';
+import { announce, write, type Tx } from '../write';
+import { loadManifest } from './content';
+import { toCorrection } from './detail';
+
+const FORMATS: Record<CorrectableField, z.ZodType<string>> = {
+  qtyCollected: quantity,
+  qtyReceived: quantity,
+  qtyRejected,
+  treatment,
+  treatmentCode: z.string().max(20, 'This is too long'),
+};
+
+/** A batch's correctable fields, with earlier corrections applied. */
+export function standingValues({
+  collection,
+  receipt,
+  rejection,
+  treatment,
+  corrected,
+}: BatchState): Record<CorrectableField, string> {
+  const entered = {
+    qtyCollected: collection?.qty ?? '',
+    qtyReceived: receipt?.qty ?? '',
+    qtyRejected: rejection?.qty ?? '0',
+  };
+  return { ...entered, treatment: treatment?.method ?? '', treatmentCode: treatment?.code ?? '', ...corrected };
+}
+
+/** A corrected line must pass the checks that its receipt passed. */
+function checkCorrected(rules: Profile, batch: BatchRow, field: CorrectableField, newValue: string): void {
+  const line = { ...standingValues(stateOf(batch)), [field]: newValue };
+  if (compareQuantities(line.qtyRejected, line.qtyReceived) > 0)
+    throw invalid({ newValue: 'More cannot be rejected than was received' });
+  const problem = field === 'treatmentCode' && treatmentCodeError(rules, line.treatment, newValue);
+  if (problem) throw invalid({ newValue: problem });
+}
+
+async function countPending(tx: Tx, manifest: ManifestRow, change: 1 | -1): Promise<void> {
+  await saveChanges(tx.db, 'manifests', manifest, { pendingCorrections: manifest.pendingCorrections + change });
+  announce(tx, 'manifests', manifest.id, readersOf(manifest));
+}
+
+export async function addCorrection(
+  tx: Tx,
+  manifest: ManifestRow,
+  batch: BatchRow,
+  given: Pick<CorrectionRow, 'field' | 'newValue' | 'reason' | 'authorId' | 'authorName'>,
+): Promise<CorrectionRow> {
+  const { content } = await loadManifest(tx.db, tx.org, manifest);
+  checkCorrected(rulesFor(content.organization, content.profileVersion), batch, given.field, given.newValue);
+  const oldValue = standingValues(stateOf(batch))[given.field];
+  if (oldValue === given.newValue) throw invalid({ newValue: 'This is the value that it has now' });
+  const correction: CorrectionRow = {
+    id: newId(),
+    orgId: tx.org.id,
+    manifestId: manifest.id,
+    batchId: batch.id,
+    ...given,
+    oldValue,
+    createdAt: tx.now,
+    status: 'pending',
+    deciderName: null,
+    decidedAt: null,
+  };
+  await insertRows(tx.db, 'corrections', [correction]);
+  await countPending(tx, manifest, 1);
+  tx.detail.correction = correction;
+  return correction;
+}
+
+export async function decide(tx: Tx, correction: CorrectionRow, accept: boolean): Promise<CorrectionRow> {
+  const manifest = await getRow(tx.db, 'manifests', correction.manifestId);
+  if (accept) {
+    const { field, oldValue, newValue, reason } = correction;
+    const batch = await getRow(tx.db, 'batches', correction.batchId);
+    // Another correction of this line may have been accepted since.
+    checkCorrected(rulesFor(tx.org), batch, field, newValue);
+    const unit = field === 'qtyCollected' ? batch.unit : (batch.unitReceived ?? batch.unit);
+    await recordEvents(tx, [
+      { batch, type: 'corrected', note: reason, details: { correction: { field, oldValue, newValue }, unit } },
+    ]);
+  }
+  await countPending(tx, manifest, -1);
+  tx.detail.accepted = accept;
+  return saveChanges(tx.db, 'corrections', correction, {
+    status: accept ? 'accepted' : 'declined',
+    deciderName: tx.caller.name,
+    decidedAt: tx.now,
+  });
+}
+
+/** The party who entered a figure raises its correction. An admin stands in for a driver who has left. */
+async function mayRaise(tx: Tx, manifest: ManifestRow, field: CorrectableField): Promise<boolean> {
+  if (tx.caller.role !== 'admin') return tx.caller.role === correctingRole(field);
+  const party = correctingRole(field) === 'driver' ? { id: manifest.driverId } : { facilityId: manifest.facilityId };
+  return !(await findRow(tx.db, 'users', { ...party, role: correctingRole(field), active: 1, archived: 0 }));
+}
+
+export const raiseCorrection = (call: Call<'raiseCorrection'>): Reply<'raiseCorrection'> =>
+  write(call, async (tx) => {
+    const { batchId, field, reason } = call.body;
+    const manifest = found(await findManifest(tx.db, tx.caller, call.id));
+    if (manifest.status !== 'closed') throw wrongState('not_closed', 'Only a closed manifest takes corrections');
+    if (!(await mayRaise(tx, manifest, field))) throw forbidden('Only the party who entered this can correct it');
+    const batch = await findRow(tx.db, 'batches', { id: batchId, manifestId: manifest.id });
+    if (!batch) throw invalid({ batchId: 'This batch is not on the manifest' });
+    if (await findRow(tx.db, 'corrections', { manifestId: manifest.id, batchId, field, status: 'pending' }))
+      throw wrongState('correction_pending', 'A correction of this is already waiting for a decision');
+
+    const { newValue } = parse(z.object({ newValue: FORMATS[field] }), call.body);
+    const correction = await addCorrection(tx, manifest, batch, {
+      field,
+      newValue,
+      reason,
+      authorId: tx.caller.id,
+      authorName: tx.caller.name,
+    });
+    const words = phrase('{{name}} asks to correct the manifest {{manifest}}', {
+      name: tx.caller.name,
+      manifest: manifest.number ?? '',
+    });
+    await notify(tx, { to: 'admins', kind: 'correction', words, about: ['manifests', manifest.id] });
+    return toCorrection(correction);
+  });
+
+export const decideCorrection = (call: Call<'decideCorrection'>): Reply<'decideCorrection'> =>
+  write(call, async (tx) => {
+    const correction = found(await findInScope(tx.db, 'corrections', tx.caller, call.id));
+    if (correction.status !== 'pending') throw wrongState('already_decided', 'This has already been decided');
+    return toCorrection(await decide(tx, correction, call.body.accept));
+  });

@@ -1,0 +1,108 @@
+import {
+  awaitedSigners,
+  isFinal,
+  localDate,
+  passedDeadline,
+  plusDays,
+  rulesFor,
+  type Correction,
+  type Manifest,
+  type ManifestDetail,
+  type ManifestFilters,
+  type Organization,
+  type Page,
+} from '@waste/core';
+import type { Call, Caller, Context, Reply } from '../../context';
+import type { Db } from '../../db/tables';
+import { fromJson } from '../../db/tables/columns';
+import type { CorrectionRow, ManifestRow } from '../../db/tables/records';
+import { found } from '../../errors';
+import { findManifest, pageOfManifests } from '../../models/manifests';
+import { findOrganization } from '../../models/organizations';
+import { mapPage, type PageQuery } from '../../models/paging';
+import { findRows } from '../../models/rows';
+import { toSignature } from '../signatures/record';
+import { linesToSign, signerRoles } from '../signatures/roles';
+import { loadManifest } from './content';
+import { signaturesOn } from './seal';
+import { lineFacts } from './settle';
+
+export const toCorrection = ({ orgId: _org, authorId: _author, ...correction }: CorrectionRow): Correction =>
+  correction;
+
+function summariser(organization: Organization, now: Date): (row: ManifestRow) => Manifest {
+  const rules = rulesFor(organization);
+  return (row) => {
+    const { id, orgId, number, status, date, generatorId, generatorName, vehicleId, plate, facilityId, facilityName } =
+      row;
+    const { officialNumber, lineCount, issuedAt, closedAt, createdAt } = row;
+    const deadline = issuedAt && !isFinal(status) ? passedDeadline(rules, issuedAt, now, organization.timeZone) : null;
+    return {
+      ...{ id, orgId, number, status, date, generatorId, generatorName, vehicleId, plate, facilityId, facilityName },
+      ...{ officialNumber, lineCount, issuedAt, closedAt, createdAt },
+      hazardous: row.hazardous === 1,
+      varianceFlag: row.varianceFlag === 1,
+      discrepancyFlag: row.discrepancyFlag === 1,
+      missingFields: fromJson(row.missingFields),
+      overdue: deadline && { label: deadline.label, days: deadline.days },
+    };
+  };
+}
+
+/** `caller` is null for a document, which nobody can sign. Inside a write, pass the transaction as `db`. */
+export async function manifestDetail(
+  context: Context,
+  row: ManifestRow,
+  caller: Caller | null,
+  db: Db = context.db,
+): Promise<ManifestDetail> {
+  const organization = await findOrganization(db, row.orgId);
+  const loaded = await loadManifest(db, organization, row);
+  const { lines, content } = loaded;
+  const signatures = await signaturesOn(db, lines);
+  return {
+    ...summariser(organization, context.clock())(row),
+    ...content,
+    awaitedLines: lines.length - content.lines.length,
+    signatures: signatures.map((signature) => ({
+      ...toSignature(signature),
+      manifestId: row.id,
+      batchIds: signature.batchIds,
+    })),
+    awaitedSigners: isFinal(row.status) ? [] : awaitedSigners(lineFacts(loaded)),
+    canSignAs: caller ? signerRoles(caller.role).filter((role) => linesToSign(loaded, role).length > 0) : [],
+    corrections:
+      row.status === 'closed'
+        ? (await findRows(db, 'corrections', { manifestId: row.id }, 'id')).map(toCorrection)
+        : [],
+    replacesId: row.replacesId,
+    replacedById: row.replacedById,
+    contentHash: row.contentHash,
+    verifyUrl: `${context.config.publicUrl}/verify/${row.verifyToken}`,
+  };
+}
+
+/** `pageOfManifests`, with the day from which the organisation's manifests are overdue worked out. */
+export function searchManifests(
+  { db, clock }: Context,
+  organization: Organization,
+  caller: Caller,
+  query: ManifestFilters & PageQuery,
+): Promise<Page<ManifestRow>> {
+  const days = rulesFor(organization).deadlines.map((deadline) => deadline.days);
+  const overdueBy =
+    days.length > 0 ? plusDays(localDate(clock(), organization.timeZone), -Math.min(...days)) : undefined;
+  return pageOfManifests(db, caller, { ...query, overdueBy });
+}
+
+export async function listManifests({ context, caller, query }: Call<'listManifests'>): Reply<'listManifests'> {
+  const organization = await findOrganization(context.db, caller.orgId);
+  return mapPage(
+    await searchManifests(context, organization, caller, query),
+    summariser(organization, context.clock()),
+  );
+}
+
+export async function getManifest({ context, caller, id }: Call<'getManifest'>): Reply<'getManifest'> {
+  return manifestDetail(context, found(await findManifest(context.db, caller, id)), caller);
+}

@@ -1,0 +1,48 @@
+import type { NotificationKind, Phrase, Resource } from '@waste/core';
+import { v7 as newId } from 'uuid';
+import { toJson } from '../db/tables/columns';
+import { findRows, insertRows, type Match } from '../models/rows';
+import { announce, type Tx } from './write';
+
+export type Audience = 'admins' | { generatorId: string } | { facilityId: string } | { id: string };
+
+export interface Notice {
+  to: Audience;
+  kind: NotificationKind;
+  words: Phrase;
+  /** The record that it opens. */
+  about: [Resource, string];
+}
+
+function usersOf(tx: Tx, to: Audience): Match<'users'> {
+  if (to === 'admins') return { orgId: tx.org.id, role: 'admin' };
+  return 'id' in to ? to : { ...to, role: 'generatorId' in to ? 'generator' : 'disposal' };
+}
+
+/** Puts each notice in the inbox of everyone that it is for, but the person who caused it. */
+export async function notify(tx: Tx, ...notices: Notice[]): Promise<void> {
+  const recipients = new Map<string, string[]>();
+  const rows = [];
+  for (const { to, kind, words, about } of notices) {
+    const key = JSON.stringify(to);
+    const userIds =
+      recipients.get(key) ?? (await findRows(tx.db, 'users', { ...usersOf(tx, to), active: 1 })).map((user) => user.id);
+    recipients.set(key, userIds);
+    for (const userId of userIds.filter((id) => id !== tx.caller.id)) {
+      const id = newId();
+      rows.push({
+        id,
+        orgId: tx.org.id,
+        userId,
+        kind,
+        phrase: toJson(words),
+        resource: about[0],
+        resourceId: about[1],
+        createdAt: tx.now,
+        readAt: null,
+      });
+      announce(tx, 'notifications', id, [`user:${userId}`], false);
+    }
+  }
+  await insertRows(tx.db, 'notifications', rows);
+}

@@ -1,0 +1,167 @@
+import { compareQuantities, rulesFor, subtract, total, type Carriage, type ReceiptLine } from '@waste/core';
+import { v7 as newId } from 'uuid';
+import type { Call, Reply } from '../../context';
+import type { BatchRow, StopRow } from '../../db/tables/records';
+import { found, invalid, notFound, wrongState } from '../../errors';
+import { findRows, saveChanges, updateRows } from '../../models/rows';
+import { claimBatch } from '../batches/claim';
+import { timeFlags, type NewEvent } from '../batches/events';
+import { stateOf } from '../batches/settle';
+import { raiseConflict } from '../conflicts/raise';
+import { loadHistory } from '../history';
+import { byId, entry } from '../lists';
+import { checkLineFields } from '../manifests/fields';
+import { isLive } from '../routes/stops';
+import { carriageOf } from '../routes/versions';
+import { recordSignature } from '../signatures/record';
+import { write, type Tx } from '../write';
+import { readLoad } from './loads';
+import { outcomeEvents, recordOutcome } from './outcome';
+
+type Body = Call<'receiveLoad'>['body'];
+
+interface Arrival {
+  line: ReceiptLine;
+  prefix: string;
+  batch: BatchRow;
+  stop: StopRow;
+  carriage: Carriage;
+}
+
+function checkWeighbridge({ weighbridge, lines }: Body): void {
+  if (!weighbridge) return;
+  const { netKg, grossKg, tareKg } = weighbridge;
+  if (grossKg && tareKg && subtract(grossKg, tareKg) !== netKg)
+    throw invalid({ 'weighbridge.netKg': 'The net weight must be gross less tare' });
+  const shares = total(lines.map(({ qtyReceived, unit }) => ({ qty: qtyReceived, unit })));
+  if (shares.litres !== '0' || compareQuantities(shares.kg, netKg) !== 0)
+    throw invalid({ 'weighbridge.netKg': "The batches' weights must add up to the weighbridge figure" });
+}
+
+/** Finds each line's batch. The driver's records may not have come, or may say that the stop was skipped. */
+async function findArrivals(
+  tx: Tx,
+  routeId: string,
+  lines: ReceiptLine[],
+): Promise<{ arrivals: Arrival[]; plannedAt: string }> {
+  const versions = await findRows(tx.db, 'routeVersions', { routeId }, 'version');
+  const version = versions.findLast((row) => row.facilityId === tx.caller.facilityId);
+  if (!version) throw notFound();
+  const stops = byId(await findRows(tx.db, 'stops', { routeId }, 'id'));
+  const carried = byId(
+    (await findRows(tx.db, 'batches', { routeId })).filter((batch) => batch.facilityId === tx.caller.facilityId),
+  );
+  const isCurrent = version === versions.at(-1);
+
+  const arrivals: Arrival[] = [];
+  const seen = new Set<string>();
+  for (const [i, line] of lines.entries()) {
+    const prefix = `lines.${i}.`;
+    if (seen.has(line.batchId)) throw invalid({ [`${prefix}batchId`]: 'This batch is listed twice' });
+    seen.add(line.batchId);
+    const known = carried.get(line.batchId);
+    const carriage = known && stateOf(known).carriage;
+    if (known && carriage) {
+      arrivals.push({
+        line,
+        prefix,
+        batch: known,
+        stop: entry(stops, carriage.stopId),
+        carriage: { ...carriage, facilityId: version.facilityId },
+      });
+      continue;
+    }
+    const stop =
+      isCurrent && [...stops.values()].findLast((row) => row.batchId === line.batchId && row.status !== 'collected');
+    if (!stop)
+      throw carried.size > 0 || isCurrent
+        ? invalid({ [`${prefix}batchId`]: 'This batch is not on the load' })
+        : notFound();
+    const { batch } = await claimBatch(tx, stop, () => true);
+    arrivals.push({
+      line,
+      prefix,
+      batch,
+      stop: await saveChanges(tx.db, 'stops', stop, { batchId: batch.id }),
+      carriage: carriageOf(stop, version),
+    });
+  }
+  return { arrivals, plannedAt: found(versions[0]).createdAt };
+}
+
+/** The same figure again is the same receipt, entered twice. Only a different one is kept, as a conflict. */
+const isRepeat = ({ batch, line }: Arrival) =>
+  batch.qtyReceived === line.qtyReceived && batch.unitReceived === line.unit;
+
+export const receiveLoad = (call: Call<'receiveLoad'>): Reply<'receiveLoad'> =>
+  write(call, async (tx) => {
+    const { signature: strokes, weighbridge, at } = call.body;
+    const { arrivals, plannedAt } = await findArrivals(tx, call.id, call.body.lines);
+    checkWeighbridge(call.body);
+    const fresh = arrivals.filter((arrival) => !isRepeat(arrival));
+    if (fresh.length === 0)
+      throw wrongState('already_received', 'This has already been received, with the same weights');
+
+    const rules = rulesFor(tx.org);
+    const history = await loadHistory(
+      tx.db,
+      tx.org.id,
+      fresh.map((arrival) => arrival.carriage),
+    );
+    const covered = fresh.map(({ carriage, line }) => ({
+      ...history.parties(carriage, carriage.asOf),
+      stopId: carriage.stopId,
+      qty: line.qtyReceived,
+      unit: line.unit,
+    }));
+    const signature = await recordSignature(tx, 'receiver', strokes, at, covered);
+
+    const events: NewEvent[] = [];
+    for (const { line, prefix, batch, stop, carriage } of fresh) {
+      const { qtyReceived: qty, unit } = line;
+      const { facility, site, wasteType } = history.parties(carriage, carriage.asOf);
+      const fields = checkLineFields(rules, 'disposal', line.fields, `${prefix}fields.`);
+      const details = {
+        qty,
+        unit,
+        fields,
+        densityKgPerM3: wasteType.densityKgPerM3,
+        signatureId: signature.id,
+        ...(weighbridge && { allocated: call.body.lines.length > 1, weighbridge }),
+      };
+      const id = newId();
+      const place = { lat: facility.lat, lng: facility.lng };
+      events.push({
+        id,
+        batch,
+        type: 'received',
+        at,
+        flags: timeFlags(tx, at, plannedAt),
+        carriage,
+        details,
+        ...place,
+      });
+      events.push(
+        ...outcomeEvents(rules, { batch, receiptId: id, qty, unit, alreadyRejected: '0', at, prefix }, line).map(
+          (event) => ({ ...event, ...place }),
+        ),
+      );
+
+      const subject = { stop, batchId: batch.id, eventId: id, site: site.name };
+      if (batch.qtyReceived !== null)
+        await raiseConflict(tx, 'receipt_differs', subject, {
+          first: `${batch.qtyReceived} ${batch.unitReceived}`,
+          second: `${qty} ${unit}`,
+        });
+      else if (batch.qtyCollected === null && !isLive(stop)) await raiseConflict(tx, 'receipt_not_collected', subject);
+      else
+        await updateRows(
+          tx.db,
+          'lines',
+          { stopId: stop.id, batchId: batch.id, active: 1 },
+          { receiverSignatureId: signature.id },
+        );
+    }
+    await recordOutcome(tx, events);
+    return found(await readLoad(tx.db, tx.caller, call.id));
+  });

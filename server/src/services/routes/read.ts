@@ -1,0 +1,148 @@
+import { localDate, plusDays, type Route, type RouteSheet, type SheetStop, type Stop } from '@waste/core';
+import type { Call, Caller, Reply } from '../../context';
+import type { Db } from '../../db/tables';
+import { fromJson } from '../../db/tables/columns';
+import { found, notFound } from '../../errors';
+import { findOrganization } from '../../models/organizations';
+import { mapPage } from '../../models/paging';
+import { pageOfStops, readStopsOfRoutes } from '../../models/pickups';
+import { findWorkingRouteIds, pageOfRoutes, readRouteHead } from '../../models/routes';
+import { findRow, findRows } from '../../models/rows';
+import { findInScope } from '../../models/scope';
+import { findSetupRecord, findSetupRecords } from '../../models/setup';
+import { stateOf } from '../batches/settle';
+import { byId, distinct, entry, groupBy } from '../lists';
+import { toSignature } from '../signatures/record';
+
+const DAYS_AHEAD = 7;
+
+/**
+ * A route as its caller may see it. A driver sees the pending stops if it is theirs now, and the stops
+ * that they collected themselves; one who has lost the route sees it as it last was theirs.
+ */
+export async function readRoute(db: Db, caller: Caller, id: string): Promise<Route> {
+  const head = await readRouteHead(db, id);
+  const stops = await readStopsOfRoutes(db, [id]);
+  if (caller.role !== 'driver') return { ...head, stops };
+
+  const own = (await findRows(db, 'batches', { routeId: id })).filter(
+    (batch) => batch.driverId === caller.id && batch.qtyCollected !== null,
+  );
+  const batchOfStop = new Map(own.map((batch) => [batch.stopId, batch.id]));
+  const theirs = stops
+    .filter((stop) => batchOfStop.has(stop.id) || (head.driverId === caller.id && stop.status !== 'collected'))
+    .map((stop) => ({ ...stop, batchId: batchOfStop.get(stop.id) ?? stop.batchId }));
+  if (head.driverId === caller.id) return { ...head, stops: theirs };
+
+  const last = found((await findRows(db, 'routeVersions', { routeId: id, driverId: caller.id }, 'version')).at(-1));
+  return {
+    ...head,
+    ...{ version: last.version, date: last.date, driverId: caller.id, driverName: caller.name, driverLastSeenAt: null },
+    vehicleId: last.vehicleId,
+    plate: found(await findSetupRecord(db, 'vehicles', caller.orgId, last.vehicleId)).plate,
+    facilityId: last.facilityId,
+    facilityName: found(await findSetupRecord(db, 'facilities', caller.orgId, last.facilityId)).name,
+    departedAt: (await findRow(db, 'departures', { routeId: id, driverId: caller.id }))?.at ?? null,
+    stops: theirs,
+  };
+}
+
+async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetStop[]> {
+  const ids = <Key extends keyof Stop>(key: Key) => distinct(stops.map((stop) => stop[key]));
+  const sites = await findSetupRecords(db, 'sites', orgId, ids('siteId'));
+  const generators = await findSetupRecords(db, 'generators', orgId, ids('generatorId'));
+  const wasteTypes = await findSetupRecords(db, 'wasteTypes', orgId, ids('wasteTypeId'));
+  const rows = byId(await findRows(db, 'stops', { id: ids('id') }));
+  const requests = byId(await findRows(db, 'requests', { id: ids('requestId') }));
+  const batches = byId(await findRows(db, 'batches', { id: ids('batchId') }));
+  const manifests = byId(
+    await findRows(db, 'manifests', { id: distinct([...batches.values()].map((batch) => batch.manifestId)) }),
+  );
+  const lines = new Map(
+    (await findRows(db, 'lines', { manifestId: [...manifests.keys()] })).map((line) => [line.batchId, line]),
+  );
+
+  return stops.map((stop) => {
+    const { notes, windowStart, windowEnd } = entry(requests, stop.requestId);
+    // After a skip, or when another truck came first, the batch is no longer this stop's.
+    const batch = [entry(batches, stop.batchId)].find(({ stopId }) => stopId === stop.id);
+    const collection = batch && stateOf(batch).collection;
+    const manifest = batch?.manifestId ? entry(manifests, batch.manifestId) : null;
+    const line = batch && lines.get(batch.id);
+    return {
+      ...stop,
+      ...{ notes, windowStart, windowEnd },
+      site: entry(sites, stop.siteId),
+      generator: entry(generators, stop.generatorId),
+      wasteType: entry(wasteTypes, stop.wasteTypeId),
+      manifestFields: {
+        ...fromJson(entry(rows, stop.id).manifestFields),
+        ...(manifest?.officialNumber && { officialNumber: manifest.officialNumber }),
+      },
+      batchStatus: batch?.status ?? (stop.status === 'pending' ? 'scheduled' : 'requested'),
+      collection: collection
+        ? {
+            qty: collection.qty,
+            unit: collection.unit,
+            densityKgPerM3: collection.densityKgPerM3,
+            fields: collection.fields,
+            at: collection.at,
+          }
+        : null,
+      manifestId: manifest?.id ?? null,
+      manifestNumber: manifest?.number ?? null,
+      manifestStatus: manifest?.status ?? null,
+      generatorSignatureId: line?.generatorSignatureId ?? null,
+      transporterSignatureId: line?.transporterSignatureId ?? null,
+    };
+  });
+}
+
+export async function routeSheet(db: Db, caller: Caller, id: string): Promise<RouteSheet> {
+  const route = await readRoute(db, caller, id);
+  const stops = await sheetStops(db, caller.orgId, route.stops);
+  const signatureIds = distinct(stops.flatMap((stop) => [stop.generatorSignatureId, stop.transporterSignatureId]));
+  return {
+    ...route,
+    stops,
+    vehicle: found(await findSetupRecord(db, 'vehicles', caller.orgId, route.vehicleId)),
+    facility: found(await findSetupRecord(db, 'facilities', caller.orgId, route.facilityId)),
+    signatures: (await findRows(db, 'signatures', { id: signatureIds })).map(toSignature),
+  };
+}
+
+export async function getRoute({ context: { db }, caller, id }: Call<'getRoute'>): Reply<'getRoute'> {
+  const carriedSome = async () =>
+    caller.role === 'driver' &&
+    (await findRows(db, 'batches', { routeId: id })).some((batch) => batch.driverId === caller.id);
+  if (!(await findInScope(db, 'routes', caller, id)) && !(await carriedSome())) throw notFound();
+  return routeSheet(db, caller, id);
+}
+
+export async function listRoutes({ context: { db }, caller, query }: Call<'listRoutes'>): Reply<'listRoutes'> {
+  const page = await pageOfRoutes(db, caller, query);
+  const stops = groupBy(
+    await readStopsOfRoutes(
+      db,
+      page.items.map((route) => route.id),
+    ),
+    (stop) => stop.routeId,
+  );
+  return mapPage(page, (route) => ({ ...route, stops: stops.get(route.id) ?? [] }));
+}
+
+export async function getToday({ context: { db, clock }, caller }: Call<'getToday'>): Reply<'getToday'> {
+  const organization = await findOrganization(db, caller.orgId);
+  const date = localDate(clock(), organization.timeZone);
+  const routes: RouteSheet[] = [];
+  for (const id of await findWorkingRouteIds(db, caller, plusDays(date, DAYS_AHEAD)))
+    routes.push(await routeSheet(db, caller, id));
+  return { date, organization, routes: routes.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1)) };
+}
+
+export const listStops = ({ context, caller, query }: Call<'listStops'>): Reply<'listStops'> =>
+  pageOfStops(context.db, caller, query);
+
+export async function getStop({ context, caller, id }: Call<'getStop'>): Reply<'getStop'> {
+  return found((await pageOfStops(context.db, caller, { id, limit: 1 })).items[0]);
+}
