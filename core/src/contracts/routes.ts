@@ -145,7 +145,7 @@ export const routeEndpoints = {
     summary: 'Run the planning checks and save nothing',
     body: routeInput.extend({ routeId: c.id.optional() }),
     reply: planFindings,
-    resources: [],
+    resources: ['organization', 'generators', 'sites', 'waste-types', 'vehicles', 'facilities', 'users', 'requests'],
   }),
   createRoute: endpoint({
     ...planning,

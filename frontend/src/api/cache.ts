@@ -14,6 +14,8 @@ interface Request {
 }
 
 const LIST = 'LIST';
+/** A list of many pages, where a live message re-reads only the page that it touches. */
+export const LONG_LIST = 'LONG_LIST';
 
 const baseQuery: BaseQueryFn<Request, unknown, Failure> = async ({ name, args }, { extra }) => {
   try {
@@ -38,6 +40,8 @@ export const tagsChangedBy = ({ resource, id }: LiveMessage) => [
 export const api = createApi({
   baseQuery,
   tagTypes: RESOURCES,
+  // By default, one slow read holds back every live refresh.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
     read: build.query<unknown, Request>({
       query: (request) => request,
@@ -46,7 +50,8 @@ export const api = createApi({
     pages: build.infiniteQuery<Page<unknown>, Request, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
       query: ({ queryArg: { name, args }, pageParam }) => ({ name, args: { ...args, cursor: pageParam || undefined } }),
-      providesTags: (_result, _error, request) => tagsOf(request),
+      providesTags: (result, _error, request) =>
+        tagsOf(request).map((tag, i) => (i === 0 && (result?.pages.length ?? 0) > 2 ? { ...tag, id: LONG_LIST } : tag)),
     }),
   }),
 });

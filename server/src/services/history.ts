@@ -19,12 +19,16 @@ type PartyIds = Pick<Carriage, 'generatorId' | 'siteId' | 'wasteTypeId' | 'vehic
 /** Setup records as they stood at any place in the audit chain. */
 export interface History {
   /** The newest revision if `asOf` is left out. */
-  record<Record>(id: string, asOf?: number): Record;
+  record<Kind>(id: string, asOf?: number): Kind;
   parties(ids: PartyIds, asOf?: number): Parties;
   revisionsOf(id: string): RevisionRow[];
 }
 
-export async function loadHistory(db: Db, orgId: string, uses: Partial<PartyIds>[]): Promise<History> {
+export async function loadHistory(
+  db: Db,
+  orgId: string,
+  uses: Partial<Record<keyof PartyIds, string | null>>[],
+): Promise<History> {
   const ids = distinct([
     orgId,
     ...uses.flatMap((use) => [use.generatorId, use.siteId, use.wasteTypeId, use.vehicleId, use.facilityId]),
@@ -37,11 +41,11 @@ export async function loadHistory(db: Db, orgId: string, uses: Partial<PartyIds>
   const parsed = new Map<RevisionRow, unknown>();
   const revisionsOf = (id: string) => revisions.get(id) ?? [];
 
-  function record<Record>(id: string, asOf = Infinity): Record {
+  function record<Kind>(id: string, asOf = Infinity): Kind {
     const revision = revisionsOf(id).findLast((row) => row.seq <= asOf) ?? revisionsOf(id)[0];
     if (!revision) throw new Error(`Record ${id} has no revision`);
     if (!parsed.has(revision)) parsed.set(revision, JSON.parse(revision.record));
-    return parsed.get(revision) as Record;
+    return parsed.get(revision) as Kind;
   }
 
   return {

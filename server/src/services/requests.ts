@@ -19,6 +19,8 @@ async function checkWanted(tx: Tx, wanted: Wanted) {
   const site = await findRow(tx.db, 'sites', { id: wanted.siteId, ...own });
   if (!site || (tx.caller.role === 'generator' && site.generatorId !== tx.caller.generatorId))
     throw invalid({ siteId: 'Choose one from the list' });
+  if ((await getRow(tx.db, 'generators', site.generatorId)).archived)
+    throw invalid({ siteId: 'Its generator is archived' });
   const wasteType = await findRow(tx.db, 'wasteTypes', { id: wanted.wasteTypeId, ...own });
   if (!wasteType) throw invalid({ wasteTypeId: 'Choose one from the list' });
   const windowEnd = windowError(wanted);

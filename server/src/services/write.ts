@@ -61,16 +61,19 @@ function digestOf({ name, id, body, file }: WriteCall): string {
 /**
  * The path of every write: lock, answer a repeat with its first result, do the work, audit, commit, publish.
  * The repeat is checked before the work, or a valid resend would be refused as an illegal step.
+ * `prepare` runs in the transaction before the lock, for the write that creates the organisation.
  */
 export async function write<Result extends object>(
   call: WriteCall,
   work: (tx: Tx) => Promise<Result>,
+  prepare?: (db: Db) => Promise<void>,
 ): Promise<Result> {
   const { context, caller, body } = call;
   const clientId = (body && 'clientId' in body && body.clientId) || null;
   const digest = clientId ? digestOf(call) : '';
 
   const { result, tx } = await context.db.transaction().execute(async (db) => {
+    await prepare?.(db);
     const head = await lockOrganization(db, caller.orgId);
     const first = clientId && (await findRow(db, 'replies', { userId: caller.id, clientId }));
     if (first) {

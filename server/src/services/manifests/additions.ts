@@ -98,6 +98,7 @@ export async function filledInSetup(
     const filling = revisions[revisions.findLastIndex((revision) => lacks(JSON.parse(revision.record))) + 1];
     if (!filling) return [];
     const record: FieldHolder = JSON.parse(filling.record);
+    if (fieldValue(record, field) === '') return [];
     const added = (key: string, words: string) => ({
       owner,
       ownerId,
