@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { chromium } from '@playwright/test';
 import { run, say } from './run.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -9,16 +10,15 @@ const ELSEWHERE = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-async function findChromium() {
+export function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const onPath = (process.env.PATH ?? '').split(path.delimiter).flatMap((dir) => NAMES.map((n) => path.join(dir, n)));
-  const { chromium } = await import('@playwright/test');
   return [...onPath, ...ELSEWHERE, chromium.executablePath()].find(existsSync);
 }
 
 /** The path of a Chromium for the browser tests, installed if there is none. */
 export async function ensureChromium() {
-  const present = await findChromium();
+  const present = findChromium();
   if (present) return present;
   const hasApt = process.getuid?.() === 0 && existsSync('/usr/bin/apt-get');
   const install = hasApt
@@ -26,7 +26,7 @@ export async function ensureChromium() {
     : 'playwright install chromium --no-shell';
   say(`Installing Chromium for the browser tests: ${install}`);
   await run(install, { env: { DEBIAN_FRONTEND: 'noninteractive' } }).catch((error) => say(error.message));
-  const installed = await findChromium();
+  const installed = findChromium();
   if (installed) return installed;
   throw new Error('The browser tests need Chromium or Chrome. Install either, or set CHROMIUM_PATH to its program.');
 }

@@ -1,4 +1,3 @@
-import { ensureChromium } from './chromium.js';
 import { EXPO_ENV, run } from './run.js';
 
 // A step gets `output` (where to print) and `report` (a file for its runner's results). `count` reads that file.
@@ -19,6 +18,8 @@ export const EVERYDAY = {
   browser: {
     needs: ['server', 'web', 'app'],
     async start({ output, report }) {
+      // It needs a package, which a fresh clone has only by now.
+      const { ensureChromium } = await import('./chromium.js');
       const env = { CHROMIUM_PATH: await ensureChromium(), PLAYWRIGHT_JSON_OUTPUT_FILE: report };
       await run('playwright test --reporter=list,json', { env, output });
     },
