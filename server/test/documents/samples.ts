@@ -163,8 +163,8 @@ const STROKES = [
 /** A closed manifest as the API would give it, for drawing with no server. `line` changes each line. */
 export function sampleManifest(
   profile: ProfileName,
-  { lineCount = 1, line = (_i: number): object => ({}), ...changes }: Record<string, any> = {},
-): any {
+  { lineCount = 1, line = (_i: number): object => ({}), ...changes } = {},
+) {
   const sample = SAMPLES[profile];
   const lines = Array.from({ length: lineCount }, (_, i) => ({
     batchId: `batch-${i}`,
