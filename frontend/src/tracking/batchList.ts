@@ -1,15 +1,13 @@
-import { BATCH_STATUSES, STATUS_LABELS, type Batch, type BatchStatus, type Option } from '@waste/core';
+import { BATCH_STATUSES, OPEN_STATUSES, STATUS_LABELS, type Batch, type Option } from '@waste/core';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Format } from '../format';
-
-const OPEN: BatchStatus[] = ['requested', 'scheduled', 'collected', 'in_transit', 'received'];
 
 /** Each value goes in the `status` filter of `listBatches`. */
 export function useBatchStatusFilters(): Option[] {
   const { t } = useTranslation();
   return [
-    { value: OPEN.join(','), label: t('Not finished') },
+    { value: OPEN_STATUSES.join(','), label: t('Not finished') },
     ...BATCH_STATUSES.map((value) => ({ value, label: t(STATUS_LABELS[value]) })),
   ];
 }

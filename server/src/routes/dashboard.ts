@@ -1,3 +1,4 @@
 import type { Handlers } from '../controllers/handler';
+import { getDashboard } from '../services/dashboard/dashboard';
 
-export const dashboardRoutes = {} satisfies Handlers;
+export const dashboardRoutes = { getDashboard } satisfies Handlers;

@@ -1,0 +1,40 @@
+import type { Db } from '../db/tables';
+import type { OpenCountRow, TreatedShareRow, TreatedTotalRow } from '../db/tables/dashboard';
+
+/** Adds signed amounts. No two rows may have the same key. */
+export async function addOpenCounts(db: Db, rows: OpenCountRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await db
+    .insertInto('openCounts')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['scopeId', 'status'])
+        .doUpdateSet((eb) => ({ batches: eb('openCounts.batches', '+', eb.ref('excluded.batches')) })),
+    )
+    .execute();
+}
+
+/** Adds signed amounts. No two rows may have the same key. */
+export async function addTreatedTotals(db: Db, rows: TreatedTotalRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  await db
+    .insertInto('treatedTotals')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['scopeId', 'month', 'wasteTypeId', 'outcome']).doUpdateSet((eb) => ({
+        grams: eb('treatedTotals.grams', '+', eb.ref('excluded.grams')),
+        millilitres: eb('treatedTotals.millilitres', '+', eb.ref('excluded.millilitres')),
+      })),
+    )
+    .execute();
+}
+
+export async function takeShares(db: Db, batchIds: string[]): Promise<TreatedShareRow[]> {
+  if (batchIds.length === 0) return [];
+  return db.deleteFrom('treatedShares').where('batchId', 'in', batchIds).returningAll().execute();
+}
+
+export async function insertShares(db: Db, rows: TreatedShareRow[]): Promise<void> {
+  if (rows.length > 0) await db.insertInto('treatedShares').values(rows).execute();
+}
