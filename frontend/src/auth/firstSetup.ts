@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { firstSetupInput, organizationInput, regulatorySettings } from '@waste/core';
-import { useForm } from 'react-hook-form';
+import { fieldsOf, findProfile, firstSetupInput, organizationInput, regulatorySettings } from '@waste/core';
+import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { showFieldErrors } from '../api';
 import { useAttempt, useOneTimeEntry, type OnSignedIn } from './entry';
@@ -28,5 +28,15 @@ export function useFirstSetup(token: string, onSignedIn: OnSignedIn) {
       (failure) => showFieldErrors(form, failure),
     ),
   );
-  return { form, ...state, submit: () => create() };
+  const profileId = useWatch({ control: form.control, name: 'organization.regulatoryProfile' });
+  const named = fieldsOf(findProfile(profileId ?? 'generic'), 'organization');
+  const labelOf = (key: string) => named.find((field) => field.key === key)?.label;
+  return {
+    form,
+    ...state,
+    submit: () => create(),
+    // Each country has its own names for these.
+    taxIdLabel: labelOf('taxId') ?? 'Tax ID',
+    authorityCodeLabel: labelOf('authorityCode') ?? 'Regulatory authority code',
+  };
 }

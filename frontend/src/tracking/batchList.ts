@@ -8,6 +8,7 @@ export function useBatchStatusFilters(): Option[] {
   const { t } = useTranslation();
   return [
     { value: OPEN_STATUSES.join(','), label: t('Not finished') },
+    { value: 'collected,in_transit', label: t('On the road') },
     ...BATCH_STATUSES.map((value) => ({ value, label: t(STATUS_LABELS[value]) })),
   ];
 }

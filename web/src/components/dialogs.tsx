@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Typography } from '@mui/material';
-import { reason } from '@waste/core';
+import { reason, text } from '@waste/core';
 import type { Failure, Outcome } from '@waste/frontend';
 import { useState, type FormEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -85,18 +85,18 @@ export function ConfirmDialog({ onConfirm, ...props }: DialogProps & { onConfirm
   return <FormDialog maxWidth="xs" {...props} {...state} onSubmit={() => confirm(onConfirm)} />;
 }
 
-const withReason = z.object({ reason });
+interface ReasonProps extends DialogProps {
+  label?: string;
+  /** The error of an empty field, where what is asked for is not a reason. */
+  emptyMessage?: string;
+  onConfirm: (reason: string) => Answer;
+}
 
-export function ReasonDialog({
-  onConfirm,
-  label,
-  children,
-  ...props
-}: DialogProps & { label?: string; onConfirm: (reason: string) => Answer }) {
+export function ReasonDialog({ onConfirm, label, emptyMessage, children, ...props }: ReasonProps) {
   const { t } = useTranslation();
   const [state, confirm] = useConfirmation(props.onClose);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(withReason),
+    resolver: zodResolver(z.object({ reason: emptyMessage ? text(1000).min(1, emptyMessage) : reason })),
     defaultValues: { reason: '' },
   });
   const submit = handleSubmit((values) => confirm(() => onConfirm(values.reason)));

@@ -1,19 +1,121 @@
-import { Box, IconButton } from '@mui/material';
+import { Badge, Box, ButtonBase, IconButton, Typography } from '@mui/material';
+import { ROLE_LABELS } from '@waste/core';
+import { useLiveStatus, useSession, useUnreadCount } from '@waste/frontend';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FiMenu } from 'react-icons/fi';
+import { FiBell, FiMenu } from 'react-icons/fi';
+import { Link } from 'react-router';
+import { Dot } from '../components/StatusChip';
+import { colors } from '../styles/theme';
+import { SearchButton } from './SearchButton';
+
+function LiveIndicator() {
+  const { isLive, label } = useLiveStatus();
+  const tone = isLive ? 'done' : 'waiting';
+  return (
+    <Box
+      role="status"
+      sx={{
+        display: 'flex',
+        alignItems: 'center',
+        gap: 0.75,
+        flexShrink: 0,
+        mt: 0.25,
+        fontSize: 12.5,
+        fontWeight: 600,
+        color: colors.tones[tone].text,
+      }}
+    >
+      <Dot tone={tone} />
+      {label}
+    </Box>
+  );
+}
+
+function Bell() {
+  const { t } = useTranslation();
+  const unread = useUnreadCount();
+  const label = unread > 0 ? t('Notifications, {{unread}} unread', { unread }) : t('Notifications');
+  return (
+    <IconButton component={Link} to="/notifications" aria-label={label}>
+      <Badge badgeContent={unread || null} color="error">
+        <FiBell />
+      </Badge>
+    </IconButton>
+  );
+}
+
+function initialsOf(name: string): string {
+  const words = name.split(/\s+/, 2);
+  return words.map(([first]) => first).join('');
+}
+
+function User() {
+  const { t } = useTranslation();
+  const { name, role } = useSession().me;
+  const { tint, text } = colors.tones.done;
+  return (
+    <ButtonBase
+      component={Link}
+      to="/profile"
+      aria-label={t('Profile of {{name}}', { name })}
+      sx={{ gap: 1.25, p: 0.5, borderRadius: '12px', '&:hover': { bgcolor: colors.field } }}
+    >
+      <Box
+        sx={{
+          display: 'grid',
+          placeItems: 'center',
+          width: 36,
+          height: 36,
+          borderRadius: '11px',
+          bgcolor: tint,
+          color: text,
+          fontSize: 13,
+          fontWeight: 800,
+        }}
+      >
+        {initialsOf(name).toUpperCase()}
+      </Box>
+      <Box sx={{ display: { xs: 'none', lg: 'block' }, maxWidth: 160, pr: 0.5 }}>
+        <Typography noWrap sx={{ fontSize: 14, fontWeight: 600, lineHeight: 1.25 }}>
+          {name}
+        </Typography>
+        <Typography noWrap color="textSecondary" sx={{ fontSize: 12.5, lineHeight: 1.25 }}>
+          {t(ROLE_LABELS[role])}
+        </Typography>
+      </Box>
+    </ButtonBase>
+  );
+}
+
+const bar = {
+  position: 'sticky',
+  top: 0,
+  zIndex: 'appBar',
+  display: 'flex',
+  alignItems: 'center',
+  gap: { sm: 1 },
+  height: { xs: 60, sm: 72 },
+  px: { xs: 0.75, sm: 2, md: 3, lg: 4 },
+  bgcolor: 'background.paper',
+  borderBottom: 1,
+  borderColor: 'divider',
+};
 
 export function Header({ titleRef, onMenu }: { titleRef: Ref<HTMLElement>; onMenu: () => void }) {
   const { t } = useTranslation();
   return (
-    <Box
-      component="header"
-      sx={{ display: 'flex', alignItems: 'center', minHeight: 72, px: 4, bgcolor: 'background.paper' }}
-    >
+    <Box component="header" sx={bar}>
       <IconButton aria-label={t('Menu')} onClick={onMenu} sx={{ display: { md: 'none' } }}>
         <FiMenu />
       </IconButton>
-      <Box ref={titleRef} sx={{ flex: 1, minWidth: 0 }} />
+      <Box sx={{ flex: 1, minWidth: 0, display: { sm: 'flex' }, alignItems: 'center', gap: 1.5, lineHeight: 1 }}>
+        <Box ref={titleRef} sx={{ minWidth: 0 }} />
+        <LiveIndicator />
+      </Box>
+      <SearchButton />
+      <Bell />
+      <User />
     </Box>
   );
 }

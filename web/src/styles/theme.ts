@@ -19,6 +19,13 @@ export const smallHeading = {
   color: colors.secondText,
 } as const;
 
+/** Two cards side by side where there is room. */
+export const wideAndNarrow = {
+  display: 'grid',
+  gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 8fr) minmax(0, 5fr)' },
+  gap: { xs: 2, sm: 3 },
+} as const;
+
 /** For screen readers only. */
 export const unseen = {
   position: 'absolute',
@@ -63,6 +70,7 @@ export const theme = createTheme({
           '--toastify-icon-color-success': colors.action,
           '--toastify-icon-color-error': colors.danger,
         },
+        html: { scrollPaddingTop: 88 },
         body: { overflowWrap: 'break-word' },
         'strong, b': { fontWeight: 600 },
         'a:focus-visible': FOCUS_RING,

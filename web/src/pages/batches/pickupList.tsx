@@ -1,0 +1,84 @@
+import { Button } from '@mui/material';
+import type { Batch, Option } from '@waste/core';
+import { useSession } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { FiFilter } from 'react-icons/fi';
+import { TwoLines, type Column } from '../../components/DataTable';
+import { FilterSelect } from '../../components/filters';
+import { FilterPicker } from '../../components/PickerField';
+import type { EmptyProps } from '../../components/states';
+import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { colors } from '../../styles/theme';
+
+// What the lists of requests and of batches have in common.
+
+type Names = Pick<Batch, 'wasteName' | 'wasteCode' | 'hazardous' | 'siteName' | 'generatorName'>;
+
+export function usePickupColumns(): Column<Names>[] {
+  const { t } = useTranslation();
+  const isAdmin = useSession().me.role === 'admin';
+  const hazard = <strong style={{ color: colors.danger }}> · {t('Hazardous')}</strong>;
+  return [
+    {
+      heading: t('Waste'),
+      cell: ({ wasteName, wasteCode, hazardous }) => (
+        <TwoLines
+          main={wasteName}
+          detail={
+            <>
+              {wasteCode}
+              {hazardous && hazard}
+            </>
+          }
+        />
+      ),
+    },
+    {
+      heading: t('Site'),
+      cell: ({ siteName, generatorName }) => (isAdmin ? <TwoLines main={siteName} detail={generatorName} /> : siteName),
+    },
+  ];
+}
+
+export function usePickupFilters(statuses: Option[]) {
+  const { t } = useTranslation();
+  const isAdmin = useSession().me.role === 'admin';
+  const filters = useUrlFilters(['status', 'siteId', 'generatorId', 'wasteTypeId', 'rejectionOpen']);
+  const { values, bind, set, isFiltered, clear } = filters;
+  const controls = (
+    <>
+      <FilterSelect label={t('Status')} options={statuses} {...bind('status')} />
+      {isAdmin && (
+        <FilterPicker
+          label={t('Generator')}
+          list="generators"
+          filters={{ archived: undefined }}
+          value={values.generatorId ?? ''}
+          onChange={(generatorId) => set({ generatorId, siteId: '' })}
+        />
+      )}
+      <FilterPicker
+        label={t('Site')}
+        list="sites"
+        filters={{ archived: undefined, generatorId: values.generatorId }}
+        {...bind('siteId')}
+      />
+      <FilterPicker
+        label={t('Waste type')}
+        list="wasteTypes"
+        filters={{ archived: undefined }}
+        {...bind('wasteTypeId')}
+      />
+    </>
+  );
+  const noMatch: EmptyProps = {
+    icon: FiFilter,
+    title: t('Nothing matches these filters'),
+    action: (
+      <Button variant="outlined" onClick={clear}>
+        {t('Clear filters')}
+      </Button>
+    ),
+  };
+  return { values, set, controls, noMatch: isFiltered ? noMatch : undefined };
+}

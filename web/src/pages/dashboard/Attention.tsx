@@ -1,0 +1,62 @@
+import { Box, ButtonBase, Typography } from '@mui/material';
+import { ATTENTION_KINDS, ATTENTION_LIMIT, type AttentionKind, type Dashboard, type Tone } from '@waste/core';
+import { useTranslation } from 'react-i18next';
+import { FiCheck, FiChevronRight } from 'react-icons/fi';
+import { Link } from 'react-router';
+import { IconSquare } from '../../components/IconSquare';
+import { Section } from '../../components/Section';
+import { colors } from '../../styles/theme';
+
+const item = {
+  gap: 1.5,
+  px: 2,
+  py: 1.25,
+  minHeight: 52,
+  borderRadius: '12px',
+  '&:hover': { filter: 'brightness(0.97)' },
+};
+
+export function Attention({ attention, varianceFrom }: Pick<Dashboard, 'attention' | 'varianceFrom'>) {
+  const { t } = useTranslation();
+  const kinds: Record<AttentionKind, [label: string, to: string, tone: Tone]> = {
+    conflicts: [t('Conflicts to resolve'), '/conflicts', 'refused'],
+    missing: [t('Manifests that lack a field'), '/manifests?attention=missing', 'refused'],
+    overdue: [t('Overdue manifests'), '/manifests?attention=overdue', 'refused'],
+    rejections: [t('Rejected, with no destination'), '/batches?rejectionOpen=true', 'refused'],
+    corrections: [t('Corrections to decide'), '/manifests?attention=correction', 'waiting'],
+    variance: [t('Variances in the last 30 days'), `/manifests?attention=variance&from=${varianceFrom}`, 'waiting'],
+  };
+  const due = ATTENTION_KINDS.filter((kind) => attention[kind] > 0);
+
+  if (due.length === 0) {
+    return (
+      <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.25 }}>
+        <IconSquare icon={FiCheck} tone="done" size={28} />
+        <Typography variant="body2" color="textSecondary">
+          {t('Nothing needs your attention')}
+        </Typography>
+      </Box>
+    );
+  }
+  return (
+    <Section title={t('Needs attention')}>
+      <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(min(290px, 100%), 1fr))', gap: 1 }}>
+        {due.map((kind) => {
+          const [label, to, tone] = kinds[kind];
+          const { tint, text } = colors.tones[tone];
+          return (
+            <ButtonBase key={kind} component={Link} to={to} sx={{ ...item, bgcolor: tint, color: text }}>
+              <Typography sx={{ fontSize: 20, fontWeight: 800 }}>
+                {attention[kind] < ATTENTION_LIMIT ? attention[kind] : `${ATTENTION_LIMIT - 1}+`}
+              </Typography>
+              <Typography variant="body2" sx={{ flex: 1, fontWeight: 600 }}>
+                {label}
+              </Typography>
+              <FiChevronRight aria-hidden />
+            </ButtonBase>
+          );
+        })}
+      </Box>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Dashboard } from '@waste/core';
+import { useFormat } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
+import { colors } from '../../styles/theme';
+import { inTonnes } from './tonnes';
+
+const axis = { axisLine: false, tickLine: false, tick: { fontSize: 12, fill: colors.secondText } };
+
+export default function MonthChart({ byMonth }: Pick<Dashboard, 'byMonth'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const monthName = (month: string, options: Intl.DateTimeFormatOptions) =>
+    new Date(month).toLocaleDateString(format.locale, { ...options, timeZone: 'UTC' });
+  const data = byMonth.map(({ month, kg, landfillKg, interimKg }) => {
+    const [landfill, interim] = [inTonnes(landfillKg), inTonnes(interimKg)];
+    return { month, landfill, interim, kept: Math.max(0, inTonnes(kg) - landfill - interim) };
+  });
+  const series = [
+    { dataKey: 'kept', name: t('Kept from landfill'), fill: colors.brand },
+    { dataKey: 'landfill', name: t('Landfill'), fill: colors.tones.neutral.text },
+    { dataKey: 'interim', name: t('Interim treatment'), fill: colors.tones.waiting.solid },
+  ] as const;
+
+  return (
+    <BarChart
+      responsive
+      data={data}
+      title={t('Tonnes by month')}
+      margin={{ top: 8 }}
+      style={{ width: '100%', height: '100%' }}
+    >
+      <CartesianGrid vertical={false} stroke={colors.border} />
+      <XAxis dataKey="month" {...axis} tickFormatter={(month: string) => monthName(month, { month: 'short' })} />
+      <YAxis width="auto" {...axis} tickFormatter={(tonnes: number) => format.quantity(String(tonnes), 't')} />
+      <Tooltip
+        cursor={{ fill: colors.field }}
+        contentStyle={{ borderRadius: 12, borderColor: colors.border, fontSize: 13 }}
+        itemStyle={{ color: colors.text }}
+        labelFormatter={(month) => monthName(String(month), { month: 'long', year: 'numeric' })}
+        formatter={(tonnes) => format.quantity(String(tonnes), 't')}
+      />
+      <Legend
+        iconType="circle"
+        iconSize={9}
+        itemSorter={null}
+        labelStyle={{ color: colors.secondText, fontSize: 13 }}
+      />
+      {series
+        .filter(({ dataKey }) => data.some((month) => month[dataKey] > 0))
+        .map((bar) => (
+          <Bar
+            key={bar.dataKey}
+            {...bar}
+            stackId="month"
+            maxBarSize={36}
+            radius={4}
+            stroke={colors.card}
+            isAnimationActive={false}
+          />
+        ))}
+    </BarChart>
+  );
+}

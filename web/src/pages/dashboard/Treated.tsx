@@ -1,0 +1,93 @@
+import { Box, Button, Typography } from '@mui/material';
+import { TREATMENT_LABELS, type Dashboard, type TreatmentOutcome } from '@waste/core';
+import { useFormat } from '@waste/frontend';
+import { lazy, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../components/Section';
+import { Loading } from '../../components/states';
+import { colors, wideAndNarrow } from '../../styles/theme';
+import { Shares } from './Shares';
+import { tonnage } from './tonnes';
+
+const MonthChart = lazy(() => import('./MonthChart'));
+
+const FIRST_WASTE_TYPES = 8;
+const COLORS: Partial<Record<TreatmentOutcome, string>> = {
+  landfill: colors.tones.neutral.text,
+  interim: colors.tones.waiting.solid,
+};
+
+function Headline({ figure, label }: { figure: string; label: string }) {
+  return (
+    <Typography color="textSecondary" variant="body2" sx={{ mb: 2 }}>
+      <Box
+        component="span"
+        sx={{ mr: 0.5, fontSize: 32, fontWeight: 800, letterSpacing: '-0.02em', lineHeight: 1, color: 'text.primary' }}
+      >
+        {figure}
+      </Box>{' '}
+      {label}
+    </Typography>
+  );
+}
+
+export function Treated({ treated, keptFromLandfillPercent, byMonth, byTreatment, byWasteType }: Dashboard) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const treatments = byTreatment.map(({ treatment, ...total }) => ({
+    ...total,
+    key: treatment,
+    label: treatment === 'interim' ? t('Interim treatment') : t(TREATMENT_LABELS[treatment]),
+    color: COLORS[treatment] ?? colors.brand,
+  }));
+  const wasteTypes = byWasteType
+    .slice(0, showsAll ? undefined : FIRST_WASTE_TYPES)
+    .map(({ id, code, name, ...total }) => ({
+      ...total,
+      key: id,
+      label: [code, name].filter(Boolean).join(' · '),
+      color: colors.tones.underWay.solid,
+    }));
+
+  return (
+    <>
+      <Box sx={wideAndNarrow}>
+        <Section title={t('Tonnes by month')}>
+          <Headline figure={tonnage({ ...treated, litres: '0' }, format)} label={t('accepted and treated')} />
+          <Box sx={{ height: 260 }}>
+            <Suspense fallback={<Loading />}>
+              <MonthChart byMonth={byMonth} />
+            </Suspense>
+          </Box>
+          {treated.litres !== '0' && (
+            <Typography variant="caption" color="textSecondary" component="p" sx={{ mt: 1 }}>
+              {t('A further {{volume}} has no density, so it is not in these weights.', {
+                volume: format.quantity(treated.litres, 'L'),
+              })}
+            </Typography>
+          )}
+        </Section>
+        <Section title={t('By treatment')}>
+          {keptFromLandfillPercent !== null && (
+            <Headline figure={`${format.number(keptFromLandfillPercent)}%`} label={t('kept from landfill')} />
+          )}
+          <Shares shares={treatments} wholeKg={treated.kg} />
+          {byTreatment.some(({ treatment }) => treatment === 'interim') && (
+            <Typography variant="caption" color="textSecondary" component="p" sx={{ mt: 2 }}>
+              {t('Interim treatment is not final disposal, and is left out of the share.')}
+            </Typography>
+          )}
+        </Section>
+      </Box>
+      <Section title={t('By waste type')}>
+        <Shares shares={wasteTypes} wholeKg={treated.kg} />
+        {wasteTypes.length < byWasteType.length && (
+          <Button onClick={() => setShowsAll(true)} sx={{ mt: 1.5, ml: -2 }}>
+            {t('Show more')}
+          </Button>
+        )}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { Box, Button, ButtonBase, Typography } from '@mui/material';
+import type { Notification, NotificationKind, Resource, Role, Tone } from '@waste/core';
+import { useFormat, useNotifications, useSession } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import type { IconType } from 'react-icons';
+import { FiAlertTriangle, FiBell, FiCheck, FiClipboard, FiFileText, FiPackage, FiTruck } from 'react-icons/fi';
+import { Link } from 'react-router';
+import { toast } from 'react-toastify';
+import { IconSquare } from '../../components/IconSquare';
+import { ListCard } from '../../components/ListCard';
+import { Page } from '../../components/Page';
+import { Empty, Loaded } from '../../components/states';
+import { Tag } from '../../components/StatusChip';
+import { colors } from '../../styles/theme';
+
+const ICONS: Partial<Record<Resource, IconType>> = {
+  requests: FiClipboard,
+  batches: FiPackage,
+  routes: FiTruck,
+  manifests: FiFileText,
+  conflicts: FiAlertTriangle,
+};
+const TONES: Partial<Record<NotificationKind, Tone>> = {
+  closed: 'done',
+  not_collected: 'refused',
+  rejected: 'refused',
+  conflict: 'refused',
+  variance: 'waiting',
+  missing_field: 'waiting',
+  correction: 'waiting',
+  sign_again: 'waiting',
+};
+
+function pathOf({ resource, resourceId }: Notification, role: Role): string {
+  if (resource === 'conflicts') return '/conflicts';
+  return `/${resource === 'routes' && role === 'disposal' ? 'incoming' : resource}/${resourceId}`;
+}
+
+const row = { width: '100%', gap: 1.75, p: 1.5, borderRadius: '12px', '&:hover': { bgcolor: colors.field } };
+
+function Item({ notification, onOpen }: { notification: Notification; onOpen: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { role } = useSession().me;
+  const { kind, resource, phrase, createdAt, readAt } = notification;
+  return (
+    <ButtonBase component={Link} to={pathOf(notification, role)} onClick={onOpen} sx={row}>
+      <IconSquare icon={ICONS[resource] ?? FiBell} tone={TONES[kind] ?? 'underWay'} />
+      <Box sx={{ flex: 1, minWidth: 0 }}>
+        <Typography variant="body2" sx={{ fontWeight: readAt ? 400 : 600 }}>
+          {format.phrase(phrase)}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          {format.dateTime(createdAt)}
+        </Typography>
+      </Box>
+      {!readAt && <Tag tone="done">{t('New')}</Tag>}
+    </ButtonBase>
+  );
+}
+
+export default function NotificationsPage() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { items, unread, markRead, markAllRead, hasMore, loadMore, isFetching, ...query } = useNotifications();
+
+  async function readAll() {
+    const outcome = await markAllRead();
+    if (outcome.status === 'failed') toast.error(format.failure(outcome.failure));
+  }
+
+  const readAllButton = (
+    <Button variant="outlined" startIcon={<FiCheck />} disabled={unread === 0} onClick={readAll}>
+      {t('Mark all as read')}
+    </Button>
+  );
+  return (
+    <Page
+      title={t('Notifications')}
+      intro={t('What has happened that concerns you, newest first.')}
+      actions={readAllButton}
+    >
+      <ListCard>
+        <Loaded query={{ ...query, data: items }}>
+          {(notifications) =>
+            notifications.length === 0 ? (
+              <Empty
+                icon={FiBell}
+                title={t('No notifications')}
+                text={t('News of your pickups, routes and manifests appears here.')}
+              />
+            ) : (
+              <Box component="ul" sx={{ m: 0, p: 0, listStyle: 'none' }}>
+                {notifications.map((notification) => (
+                  <li key={notification.id}>
+                    <Item notification={notification} onOpen={() => markRead(notification)} />
+                  </li>
+                ))}
+              </Box>
+            )
+          }
+        </Loaded>
+        {hasMore && (
+          <Button fullWidth loading={isFetching} onClick={loadMore}>
+            {t('Show more')}
+          </Button>
+        )}
+      </ListCard>
+    </Page>
+  );
+}
