@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { findChromium } from './scripts/lib/chromium.js';
 
 // The tests run against the builds in dist/web and dist/app.
 export default defineConfig({

@@ -35,7 +35,7 @@ export function OtherWayIn({ kind, token, failure }: Props) {
   }
   return (
     <Button
-      href={`wastetracking://${kind}?${new URLSearchParams({ token })}`}
+      href={`wastetracking://${kind}?${new URLSearchParams({ token, server: location.origin })}`}
       variant="outlined"
       startIcon={<FiSmartphone />}
     >
