@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+// Expo reads this file alone, so it cannot import core's palette.
+const GREEN = '#15803D';
 const appId = process.env.APP_ID ?? 'org.example.wastetracking';
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
@@ -21,9 +23,10 @@ const config: ExpoConfig = {
   slug: 'waste-tracking',
   version: '0.1.0',
   scheme: 'wastetracking',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { baseUrl: '/app' },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: GREEN },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -40,6 +43,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#22C55E',
+    },
     // A restored backup would bring back an old outbox without the photos or the token that belong to it.
     allowBackup: false,
     blockedPermissions: ['RECORD_AUDIO', 'ACCESS_BACKGROUND_LOCATION', 'SYSTEM_ALERT_WINDOW'].map(
@@ -49,6 +57,16 @@ const config: ExpoConfig = {
   extra: { hasMapsKey: Boolean(mapsKey) },
   plugins: [
     'expo-font',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: '#F8FAFC',
+        dark: { backgroundColor: '#0B1220' },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],

@@ -4,9 +4,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Breakdown, BreakdownBoundary } from './components/Breakdown';
 import { Toasts } from './components/toast';
 import { openAccount, type Account } from './session/account';
 import { AccountContext, useAccountState } from './session/AccountContext';
+import { useEntryLink } from './session/entryLink';
 import { startLanguage } from './session/language';
 import { SignedIn } from './session/SignedIn';
 import { SignedOut } from './session/SignedOut';
@@ -17,29 +19,38 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 function Content() {
   const { session } = useAccountState();
-  if (!session) return <SignedOut />;
-  return <SignedIn key={session.me.id} session={session} />;
+  const entry = useEntryLink();
+  return session ? <SignedIn key={session.me.id} session={session} {...entry} /> : <SignedOut {...entry} />;
+}
+
+function Start() {
+  const [account, setAccount] = useState<Account | Error>();
+  const start = useCallback(async () => {
+    await startLanguage();
+    // A failed read is not a sign-out: a driver with no signal could not get back in.
+    setAccount(await openAccount().catch((error: unknown) => new Error(String(error))));
+  }, []);
+  useEffect(() => void start(), [start]);
+
+  if (!account) return null;
+  if (account instanceof Error) return <Breakdown error={account} onRetry={start} />;
+  return (
+    <AccountContext value={account}>
+      <BreakdownBoundary>
+        <Content />
+      </BreakdownBoundary>
+    </AccountContext>
+  );
 }
 
 export function App() {
   const styles = useStyles();
-  const [account, setAccount] = useState<Account>();
-  const start = useCallback(async () => {
-    await startLanguage();
-    setAccount(await openAccount());
-  }, []);
-  useEffect(() => void start(), [start]);
-
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <KeyboardAvoidingView behavior="padding" style={styles.app}>
-          {account && (
-            <AccountContext value={account}>
-              <Content />
-            </AccountContext>
-          )}
+          <Start />
         </KeyboardAvoidingView>
         <Toasts />
       </SafeAreaProvider>

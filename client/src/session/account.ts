@@ -1,16 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createHttp, type Session } from '@waste/frontend';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { refreshTokens } from '../services/refreshToken';
 import { defaultServer } from './serverAddress';
 
 const KEY = 'account';
 
 export interface AccountState {
+  installId: string;
   server: string;
+  /** The user chose the server, so the build's own address no longer applies. */
+  serverChosen?: boolean;
   session: Session | null;
   /** Whose session the server ended. Sign in says so, and offers their unsent work as a file. */
   endedFor?: { id: string; name: string };
+}
+
+const parse = (stored: string | null) => (stored ? (JSON.parse(stored) as AccountState) : null);
+
+async function readState(): Promise<AccountState> {
+  const kept = parse(await AsyncStorage.getItem(KEY));
+  if (kept?.session || kept?.serverChosen) return kept;
+  return { installId: randomUUID(), session: null, ...kept, server: defaultServer() };
 }
 
 /**
@@ -18,20 +30,19 @@ export interface AccountState {
  * whatever the age of the tokens.
  */
 export async function openAccount() {
-  const stored = await AsyncStorage.getItem(KEY);
-  const kept = stored ? (JSON.parse(stored) as AccountState) : null;
-  let state: AccountState = kept ?? { server: defaultServer(), session: null };
+  let state = await readState();
+  let signInUnrecorded = false;
   const listeners = new Set<() => void>();
 
-  async function change(next: AccountState): Promise<void> {
-    state = next;
+  async function change(changes: Partial<AccountState>): Promise<void> {
+    state = { ...state, ...changes };
     listeners.forEach((listener) => listener());
-    // With a full disk this run still works, and the next start asks for a sign-in.
-    await AsyncStorage.setItem(KEY, JSON.stringify(next)).catch(() => AsyncStorage.removeItem(KEY));
+    // With a full disk this run still works. The older record must go, or it would be paired with a newer token.
+    await AsyncStorage.setItem(KEY, JSON.stringify(state)).catch(() => AsyncStorage.removeItem(KEY));
   }
 
   async function end(endedFor?: AccountState['endedFor']): Promise<void> {
-    await Promise.all([http.endSession(), change({ server: state.server, session: null, endedFor })]);
+    await Promise.all([http.endSession(), change({ session: null, endedFor })]);
   }
 
   const http = createHttp({
@@ -41,6 +52,13 @@ export async function openAccount() {
     onSessionEnded: () => void (state.session && end({ id: state.session.me.id, name: state.session.me.name })),
   });
 
+  // A browser's tabs share one refresh token, so they must all hold the same user.
+  if (Platform.OS === 'web') {
+    window.addEventListener('storage', ({ key, newValue }) => {
+      if (key === KEY && parse(newValue)?.session?.me.id !== state.session?.me.id) window.location.reload();
+    });
+  }
+
   return {
     http,
     getState: () => state,
@@ -48,9 +66,21 @@ export async function openAccount() {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    chooseServer: (server: string) => change({ server, session: null }),
-    /** After a sign-in, and whenever the user or the organisation has changed. */
-    keepSession: (session: Session) => change({ server: state.server, session }),
+    chooseServer: (server: string) => change({ server, serverChosen: true, endedFor: undefined }),
+    signIn(session: Session) {
+      signInUnrecorded = true;
+      return change({ session, endedFor: undefined });
+    },
+    /** True once after each sign-in, and never after a cold start. */
+    takeSignIn(): boolean {
+      const unrecorded = signInUnrecorded;
+      signInUnrecorded = false;
+      return unrecorded;
+    },
+    /** The user or the organisation has changed. A late reply for somebody who has left is ignored. */
+    async refreshSession(session: Session): Promise<void> {
+      if (session.me.id === state.session?.me.id) await change({ session });
+    },
     signOut: () => end(),
   };
 }

@@ -6,7 +6,9 @@ const KEY = 'language';
 
 /** The user's choice, or else the phone's language. */
 export async function startLanguage(): Promise<void> {
-  await startTranslation(languageFor((await AsyncStorage.getItem(KEY)) ?? getLocales()[0].languageTag));
+  // Even a failure of storage needs words to be told in.
+  const chosen = await AsyncStorage.getItem(KEY).catch(() => null);
+  await startTranslation(languageFor(chosen ?? getLocales()[0].languageTag));
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

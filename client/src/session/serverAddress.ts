@@ -20,3 +20,6 @@ export function readServerAddress(typed: string): string | null {
     ) ?? [];
   return host ? `${scheme}${host}` : null;
 }
+
+/** For display. Plain HTTP keeps its scheme, since it is worth noticing. */
+export const serverName = (server: string) => server.replace('https://', '');

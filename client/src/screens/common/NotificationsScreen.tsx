@@ -1,0 +1,87 @@
+import type { Notification, NotificationKind, Tone } from '@waste/core';
+import { useFormat, useNotifications } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, IconSquare, PagedList, Screen, Text, toast, type IconName } from '../../components';
+import { useOpenNotification } from '../../hooks/useOpenNotification';
+import { makeStyles } from '../../styles/theme';
+
+const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
+  route_planned: ['map', 'underWay'],
+  route_changed: ['map', 'waiting'],
+  scheduled: ['calendar', 'underWay'],
+  collected: ['package', 'done'],
+  not_collected: ['slash', 'refused'],
+  rejected: ['x-octagon', 'refused'],
+  closed: ['check-circle', 'done'],
+  load_on_its_way: ['truck', 'underWay'],
+  new_request: ['plus-circle', 'underWay'],
+  conflict: ['git-merge', 'refused'],
+  variance: ['percent', 'waiting'],
+  missing_field: ['alert-triangle', 'waiting'],
+  correction: ['edit-3', 'waiting'],
+  sign_again: ['pen-tool', 'waiting'],
+};
+
+function NotificationCard({ notification, onPress }: { notification: Notification; onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  // A newer server may send a kind that this version does not know.
+  const [icon, tone] = LOOKS[notification.kind] ?? ['bell', 'neutral'];
+  const unread = notification.readAt === null;
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconSquare icon={icon} tone={unread ? tone : 'neutral'} />
+      <View style={styles.words}>
+        <Text style={unread && styles.unread}>{format.phrase(notification.phrase)}</Text>
+        <Text variant="caption">{format.dateTime(notification.createdAt)}</Text>
+      </View>
+      {unread && <View role="img" aria-label={t('Unread')} style={styles.dot} />}
+    </Card>
+  );
+}
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const inbox = useNotifications();
+  const open = useOpenNotification();
+
+  async function readAll() {
+    const outcome = await inbox.markAllRead();
+    if (outcome.status === 'failed') toast.error(format.failure(outcome.failure));
+  }
+
+  return (
+    <Screen
+      title={t('Notifications')}
+      live
+      scroll={false}
+      footer={
+        inbox.unread > 0 && (
+          <Button small kind="secondary" icon="check" label={t('Mark all as read')} onPress={readAll} />
+        )
+      }
+    >
+      <PagedList
+        list={inbox}
+        empty={{
+          icon: 'bell',
+          title: t('No notifications'),
+          message: t('News of your pickups and manifests appears here.'),
+        }}
+        renderItem={(notification) => (
+          <NotificationCard notification={notification} onPress={() => open(notification)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { flexDirection: 'row', gap: 12, padding: 14 },
+  words: { flex: 1, gap: 2 },
+  unread: { fontWeight: '700' },
+  dot: { width: 9, height: 9, marginTop: 6, borderRadius: 5, backgroundColor: colors.action },
+}));

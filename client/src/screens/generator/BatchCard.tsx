@@ -1,0 +1,45 @@
+import type { Batch } from '@waste/core';
+import { batchQuantity, useFormat } from '@waste/frontend';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconLine, Row, StatusChip, Tag, Text } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { makeStyles } from '../../styles/theme';
+
+export function BatchTags({ batch }: { batch: Batch }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row wrap gap={6}>
+      <Tag label={batchQuantity(batch, format, t)} />
+      {!!batch.wasteCode && <Tag label={batch.wasteCode} />}
+      {batch.hazardous && <Tag tone="waiting" icon="alert-triangle" label={t('Hazardous')} />}
+      {batch.rejectionOpen && <Tag tone="refused" icon="alert-circle" label={t('Rejected waste to place')} />}
+    </Row>
+  );
+}
+
+/** Memoised, so that a new page or a live change draws only the rows that differ. */
+export const BatchCard = memo(function BatchCard({ batch, withGenerator }: { batch: Batch; withGenerator: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const { navigate } = useAppNavigation();
+  return (
+    <Card onPress={() => navigate('Batch', { id: batch.id })}>
+      <Row gap={10} style={styles.head}>
+        <Text variant="strong" numberOfLines={3} style={styles.name}>
+          {batch.wasteName}
+        </Text>
+        <StatusChip status={batch.status} />
+      </Row>
+      <IconLine icon="map-pin" lines={2}>
+        {withGenerator ? `${batch.siteName} · ${batch.generatorName}` : batch.siteName}
+      </IconLine>
+      <BatchTags batch={batch} />
+      <Text variant="caption">{t('Last update {{time}}', { time: format.dateTime(batch.updatedAt) })}</Text>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(() => ({ head: { alignItems: 'flex-start' }, name: { flex: 1 } }));

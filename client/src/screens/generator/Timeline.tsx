@@ -1,0 +1,83 @@
+import type { EventType } from '@waste/core';
+import type { TimelineEntry } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, IconLine, Row, Tag, Text, type IconName } from '../../components';
+import { makeStyles, useColors } from '../../styles/theme';
+import { EventPhotos } from './EventPhotos';
+
+const ICONS: Record<EventType, IconName> = {
+  requested: 'plus',
+  scheduled: 'calendar',
+  unscheduled: 'rotate-ccw',
+  skipped: 'slash',
+  cancelled: 'x',
+  collected: 'package',
+  in_transit: 'truck',
+  received: 'download',
+  set_aside: 'archive',
+  rejected: 'x-octagon',
+  disposed: 'check',
+  rejection_settled: 'corner-up-right',
+  corrected: 'edit-3',
+};
+
+function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }) {
+  const styles = useStyles();
+  const { tint, text } = useColors().tones[entry.tone];
+  const { point, photos, photoNote, arrivedNote } = entry;
+  return (
+    <View role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.dot, { backgroundColor: tint }]}>
+          <Icon name={ICONS[entry.type]} size={15} color={text} />
+        </View>
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={[styles.body, !isLast && styles.spaced]}>
+        <View>
+          <Text variant="strong">{entry.title}</Text>
+          <Text variant="caption">
+            {entry.when} · {entry.actor}
+          </Text>
+        </View>
+        {entry.lines.map((line, i) => (
+          <Text key={i}>{line}</Text>
+        ))}
+        {point && <IconLine icon="map-pin">{`${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`}</IconLine>}
+        {photos.length > 0 && <EventPhotos photos={photos} />}
+        {photoNote && <IconLine icon="camera">{photoNote}</IconLine>}
+        {arrivedNote && <IconLine icon="upload-cloud">{arrivedNote}</IconLine>}
+        {entry.flags.length > 0 && (
+          <Row wrap gap={6}>
+            {entry.flags.map((flag) => (
+              <Tag key={flag} label={flag} />
+            ))}
+          </Row>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ entries }: { entries: TimelineEntry[] }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View role="list" aria-label={t('Timeline')}>
+        {entries.map((entry, i) => (
+          <Entry key={entry.id} entry={entry} isLast={i === entries.length - 1} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  entry: { flexDirection: 'row', gap: 12 },
+  rail: { alignItems: 'center' },
+  dot: { width: 32, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
+  line: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.border },
+  body: { flex: 1, gap: 6 },
+  spaced: { paddingBottom: 20 },
+}));
