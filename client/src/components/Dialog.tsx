@@ -9,12 +9,14 @@ interface Props {
   message?: string;
   /** The system's back button, or Escape. A tap outside does nothing, so that typing is never lost to a slip. */
   onClose: () => void;
+  /** False while a finger draws. */
+  scrollEnabled?: boolean;
   /** Fields and buttons. */
   children: ReactNode;
 }
 
 /** Open while it is mounted. `Alert.alert` is not used, since it does nothing in a browser. */
-export function Dialog({ title, message, onClose, children }: Props) {
+export function Dialog({ title, message, onClose, scrollEnabled, children }: Props) {
   const styles = useStyles();
   return (
     <Modal
@@ -29,7 +31,11 @@ export function Dialog({ title, message, onClose, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <SafeAreaView style={styles.middle}>
           <View style={styles.dialog}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              scrollEnabled={scrollEnabled}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               <View style={styles.words}>
                 <Text role="heading" aria-level={2} variant="heading">
                   {title}
