@@ -14,24 +14,28 @@ const MAX_COORDINATE = 100_000;
 
 /** Null when the text is no SVG path, or holds no real stroke (an empty pad, or dots). */
 export function readSignature(svgPath: string): SignatureShape | null {
-  const parsed = svgpath(svgPath).abs().unarc().unshort();
+  const parsed = svgpath(svgPath);
+  if (parsed.err) return null;
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   let start = { x: 0, y: 0 };
   let reach = 0;
 
-  // A path that does not parse has no segments, and so no reach.
-  parsed.iterate(([command, ...values], _index, fromX, fromY) => {
-    const points = command === 'H' ? [...values, fromY] : command === 'V' ? [fromX, ...values] : values;
-    for (let i = 0; i < points.length; i += 2) {
-      const [x, y] = [points[i] as number, points[i + 1] as number];
-      if (command === 'M') start = { x, y };
-      reach = Math.max(reach, Math.hypot(x - start.x, y - start.y));
-      box.left = Math.min(box.left, x);
-      box.right = Math.max(box.right, x);
-      box.top = Math.min(box.top, y);
-      box.bottom = Math.max(box.bottom, y);
-    }
-  });
+  parsed
+    .abs()
+    .unarc()
+    .unshort()
+    .iterate(([command, ...values], _index, fromX, fromY) => {
+      const points = command === 'H' ? [...values, fromY] : command === 'V' ? [fromX, ...values] : values;
+      for (let i = 0; i < points.length; i += 2) {
+        const [x, y] = [points[i] as number, points[i + 1] as number];
+        if (command === 'M') start = { x, y };
+        reach = Math.max(reach, Math.hypot(x - start.x, y - start.y));
+        box.left = Math.min(box.left, x);
+        box.right = Math.max(box.right, x);
+        box.top = Math.min(box.top, y);
+        box.bottom = Math.max(box.bottom, y);
+      }
+    });
 
   const onPad = Object.values(box).every((edge) => Math.abs(edge) <= MAX_COORDINATE);
   if (!onPad || !(reach >= MIN_STROKE)) return null;
