@@ -1,4 +1,4 @@
-import { UNIT_LABELS, type ErrorBody, type Phrase, type Total, type Unit } from '@waste/core';
+import { date as plainDate, UNIT_LABELS, type ErrorBody, type Phrase, type Total, type Unit } from '@waste/core';
 import type { TFunction } from 'i18next';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,11 @@ export function createFormat(t: TFunction, language: string, timeZone?: string) 
   });
   const times = new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit', timeZone });
   const quantity = (qty: string, unit: Unit) => `${numbers.format(Number(qty))} ${UNIT_LABELS[unit]}`;
-  const phrase = ({ template, values }: Phrase) => t(template, { replace: values });
+  const date = (day: string) => days.format(new Date(day));
+  const shown = (value: string | number) =>
+    typeof value === 'string' && plainDate.safeParse(value).success ? date(value) : value;
+  const phrase = ({ template, values }: Phrase) =>
+    t(template, { replace: Object.fromEntries(Object.entries(values).map(([name, value]) => [name, shown(value)])) });
   return {
     locale,
     number: (value: number | string) => numbers.format(Number(value)),
@@ -35,7 +39,7 @@ export function createFormat(t: TFunction, language: string, timeZone?: string) 
         .filter(Boolean)
         .join(' + '),
     /** A plain `YYYY-MM-DD`. */
-    date: (day: string) => days.format(new Date(day)),
+    date,
     /** In the organisation's time zone. */
     dateTime: (instant: string | number) => instants.format(new Date(instant)),
     time: (instant: string | number) => times.format(new Date(instant)),
