@@ -17,7 +17,7 @@ export function SignaturePad({ label, declaration, covers = [], error, ...ink }:
   const [width, setWidth] = useState(0);
 
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label}>
       {(!!declaration || covers.length > 0) && (
         <View style={styles.statement}>
           {covers.map((line, i) => (
@@ -49,8 +49,9 @@ export function SignaturePad({ label, declaration, covers = [], error, ...ink }:
           {width > 0 && <InkSurface key={width} width={width} color={colors.text} {...ink} />}
         </View>
         <View style={styles.foot}>
-          <Text variant="caption" style={styles.prompt}>
-            {t('Sign above the line')}
+          {/* The error takes the prompt's place, so that the pad does not move under the pen when it goes. */}
+          <Text role={error ? 'alert' : undefined} variant="caption" style={[styles.prompt, !!error && styles.error]}>
+            {error ? t(error) : t('Sign above the line')}
           </Text>
           <Button small kind="plain" label={t('Clear')} disabled={ink.value === ''} onPress={() => ink.onChange('')} />
         </View>
@@ -75,4 +76,5 @@ const useStyles = makeStyles((colors) => ({
   baseline: { position: 'absolute', left: 16, right: 16, bottom: '12%', height: 1, backgroundColor: colors.decoration },
   foot: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16 },
   prompt: { flex: 1 },
+  error: { color: colors.danger, fontWeight: '600' },
 }));

@@ -22,7 +22,7 @@ import { defineAction, type Action } from './action';
 import { CORRECTABLE_LABELS, correctionChange, standingValue, unitOf, valueWords } from './corrections';
 import { ruleInput, signatureInputs, type FormInput, type Wording } from './fields';
 import { wasteTitle } from './lineWords';
-import { treatmentCodeOptions, treatmentCodeRule, treatmentOptions } from './treatment';
+import { treatmentCodeOptions, treatmentOptions } from './treatment';
 
 /** A manifest, the rules that it was issued under, and who is looking at it. */
 export interface ManifestSetting extends Wording {
@@ -89,11 +89,14 @@ export function signAction(role: SignerRole, { manifest, rules, me, t, format }:
 export function fillAction(setting: ManifestSetting, line?: ManifestLine): Action | undefined {
   const { manifest, rules, t } = setting;
   const owner = line ? 'line' : 'manifest';
-  const empty = fieldsOf(rules, owner).filter(
-    // The facility's fields are the facility's to enter until it has received the line.
-    (rule) => !fieldValue(line ?? manifest, rule.key) && (rule.enteredBy !== 'disposal' || line?.qtyReceived),
+  const stored = (key: string) => fieldValue(line ?? manifest, key);
+  // A replacement that nobody has signed yet is where a wrong value is mended.
+  const unsigned = manifest.signatures.length === 0;
+  const open = fieldsOf(rules, owner).filter(
+    // The facility's fields are its own to enter until it has treated the line.
+    ({ key, enteredBy }) => (unsigned || !stored(key)) && (enteredBy !== 'disposal' || line?.treatment),
   );
-  if (!canAmend(setting) || empty.length === 0) return undefined;
+  if (!canAmend(setting) || open.length === 0) return undefined;
   return defineAction({
     endpoint: 'fillManifest',
     label: t('Fill in fields'),
@@ -101,11 +104,11 @@ export function fillAction(setting: ManifestSetting, line?: ManifestLine): Actio
     intro: t('A field filled after signing is marked as an addition, with your name. It cannot be changed afterwards.'),
     confirmLabel: t('Save'),
     doneMessage: t('Fields saved'),
-    initial: { fields: Object.fromEntries(empty.map((rule) => [rule.key, ''])) },
-    inputs: () => empty.map((rule) => ruleInput(rule, `fields.${rule.key}`, t)),
+    initial: { fields: Object.fromEntries(open.map(({ key }) => [key, stored(key)])) },
+    inputs: () => open.map((rule) => ruleInput(rule, `fields.${rule.key}`, t)),
     read(values, checks) {
-      const filled = Object.entries(values.fields).filter(([, value]) => value.trim() !== '');
-      if (filled.length === 0) checks.fail(`fields.${empty[0]?.key}`, 'Fill in at least one field');
+      const filled = Object.entries(values.fields).filter(([key, value]) => ![stored(key), ''].includes(value.trim()));
+      if (filled.length === 0) checks.fail(`fields.${open[0]?.key}`, 'Fill in at least one field');
       for (const [key, value] of filled) checks.parse(`fields.${key}`, text(4000), value);
       for (const [key, problem] of Object.entries(fieldErrors(rules, owner, values)))
         checks.fail(`fields.${key}`, problem);
@@ -120,8 +123,8 @@ function newValueInput(field: CorrectableField, line: ManifestLine, setting: Man
   const input = { name: 'newValue', label: t('Correct value'), hint: t('Recorded as {{value}}', { value }) };
   const unit = unitOf(field, line);
   if (unit) return { ...input, kind: 'quantity', unit };
-  const options =
-    field === 'treatment' ? treatmentOptions(t) : treatmentCodeOptions(treatmentCodeRule(rules)?.options ?? [], t);
+  const method = standingValue(manifest, line, 'treatment');
+  const options = field === 'treatment' ? treatmentOptions(t) : treatmentCodeOptions(method, rules, t);
   return { ...input, kind: 'select', options };
 }
 

@@ -88,12 +88,12 @@ function acceptanceInputs(values: ReceiptLineValues, setting: LineSetting): Form
   return inputs;
 }
 
-function lineMarks(reading: LineReading | undefined, { oneFigure, wording }: LineSetting): Mark[] {
+function lineMarks(reading: LineReading | undefined, { oneFigure, shared, wording }: LineSetting): Mark[] {
   if (!reading?.received) return [];
   const { received, variance, qtyAccepted, qtyRejected } = reading;
   const quantity = wording.format.quantity(received.qty, received.unit);
   const marks: Mark[] = [];
-  if (oneFigure) marks.push({ label: wording.t('{{quantity}} allocated', { quantity }), tone: 'underWay' });
+  if (oneFigure && shared) marks.push({ label: wording.t('{{quantity}} allocated', { quantity }), tone: 'underWay' });
   if (variance) marks.push(varianceMark(variance, wording));
   if (qtyAccepted && qtyRejected) marks.push(rejectionMark(qtyAccepted, qtyRejected, received.unit, wording));
   return marks;

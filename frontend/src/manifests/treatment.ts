@@ -26,18 +26,22 @@ export interface TreatmentChoice {
 
 export const treatmentOptions = (t: TFunction) => optionsFrom(TREATMENT_LABELS, t);
 
-export const treatmentCodeRule = (rules: Profile) => fieldsOf(rules, 'line').find(({ key }) => key === 'treatmentCode');
+const treatmentCodeRule = (rules: Profile) => fieldsOf(rules, 'line').find(({ key }) => key === 'treatmentCode');
 
 export const treatmentCodeLabel = (rules: Profile, t: TFunction) =>
   t(treatmentCodeRule(rules)?.label ?? 'Treatment code');
 
-export const treatmentCodeOptions = (codes: Option[], t: TFunction): Option[] =>
-  codes.map(({ value, label }) => ({ value, label: label === value ? value : `${value} · ${t(label)}` }));
+export function treatmentCodeOptions(chosen: string, rules: Profile, t: TFunction): Option[] {
+  const method = treatment.safeParse(chosen).data;
+  return (method ? treatmentCodesFor(rules, method) : []).map(({ value, label }) => ({
+    value,
+    label: label === value ? value : `${value} · ${t(label)}`,
+  }));
+}
 
 /** What a chosen treatment asks for next: the profile's code, and words for "Other". */
-export function treatmentDetailInputs(chosen: string, rules: Profile, t: TFunction): FormInput[] {
-  const method = treatment.safeParse(chosen).data;
-  const options = treatmentCodeOptions(method ? treatmentCodesFor(rules, method) : [], t);
+export function treatmentDetailInputs(method: string, rules: Profile, t: TFunction): FormInput[] {
+  const options = treatmentCodeOptions(method, rules, t);
   const inputs: FormInput[] = [];
   if (options.length > 0)
     inputs.push({ kind: 'select', name: 'treatmentCode', label: treatmentCodeLabel(rules, t), options });

@@ -18,7 +18,7 @@ function byBatch(failure: Failure, lines: { batchId: string }[]): Failure {
 }
 
 /** The operator's receipt of a load. `load` may change while it is open; what was typed stays. */
-export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => void) {
+export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => void, onIncomplete?: () => void) {
   const wording = useWording();
   const { t, format } = wording;
   const rules = useRules();
@@ -53,7 +53,7 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
       if (outcome.status === 'saved') form.reset(blankReceipt(outcome.data, rules, request.signature.signerName));
       onDone(outcome);
     }
-  });
+  }, onIncomplete);
 
   const { readings, capacity } = readReceipt(values, load, rules, createChecks());
   const setting = { rules, wording, oneFigure: values.weighing !== 'batches', shared: readings.length > 1 };
@@ -83,7 +83,6 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
 
   const confirmed = values.confirmedKg === capacity.total.kg;
   const unconfirmed = formState.errors.confirmedKg?.message;
-  const hasErrors = Object.keys(formState.errors).length > 0;
   return {
     control: control as unknown as DialogForm['control'],
     weighing: weighingInputs(values, wording),
@@ -102,7 +101,7 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
     submit,
     isSaving: write.isSaving,
     isDirty: formState.isDirty,
-    problem: write.failure ? format.failure(write.failure) : hasErrors ? t('Check the marked fields') : undefined,
+    problem: write.failure && format.failure(write.failure),
   };
 }
 

@@ -1,4 +1,4 @@
-import { Box, Button, FormHelperText, Typography } from '@mui/material';
+import { Box, Button, Typography } from '@mui/material';
 import { PAD, PAD_VIEW_BOX, usePointerInk, type SignaturePadProps } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../styles/theme';
@@ -35,19 +35,15 @@ export function SignaturePad({ label, declaration, covers = [], error, ...ink }:
           <path d={ink.value + livePath} strokeWidth={PAD.penWidth} {...PEN} />
         </svg>
         <Box sx={{ display: 'flex', alignItems: 'center', justifyContent: 'space-between', pl: 2, pr: 0.5, pb: 0.5 }}>
-          <Typography variant="caption" color="textSecondary">
-            {t('Sign above the line')}
+          {/* The error takes the prompt's place, so that the pad does not move under the pen when it goes. */}
+          <Typography role={error && 'alert'} variant="caption" color={error ? 'error' : 'textSecondary'}>
+            {error ? t(error) : t('Sign above the line')}
           </Typography>
           <Button size="small" disabled={ink.value === ''} onClick={() => ink.onChange('')}>
             {t('Clear')}
           </Button>
         </Box>
       </Box>
-      {error && (
-        <FormHelperText error role="alert" sx={{ mt: 0 }}>
-          {t(error)}
-        </FormHelperText>
-      )}
     </Box>
   );
 }

@@ -25,12 +25,16 @@ function Receipt({ load }: { load: Load }) {
   const { t, format } = wording;
   const navigation = useAppNavigation();
   const [drawing, setDrawing] = useState(false);
-  const form = useReceiptForm(load, (outcome) => {
-    toast.outcome(outcome, t('Receipt saved'));
-    if (outcome.status !== 'queued') return;
-    release();
-    navigation.goBack();
-  });
+  const form = useReceiptForm(
+    load,
+    (outcome) => {
+      toast.outcome(outcome, t('Receipt saved'));
+      if (outcome.status !== 'queued') return;
+      release();
+      navigation.goBack();
+    },
+    () => toast.error(t('Check the marked fields')),
+  );
   const { control, weighing, lines, overCapacity } = form;
   const isOpen = lines.length > 0;
   const release = useDiscardGuard(isOpen && form.isDirty);
