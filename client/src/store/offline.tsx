@@ -1,23 +1,114 @@
-import type { QueueWrite } from '@waste/frontend';
-import type { ReactNode } from 'react';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useNetInfo } from '@react-native-community/netinfo';
+import { endpoints } from '@waste/core';
+import { api, touches, useHttp, useLiveEvents, useSession, type Http, type QueueWrite } from '@waste/frontend';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Button, Empty, Loading } from '../components';
+import { useIsInFront } from '../hooks/useIsInFront';
+import { StrandedNotice } from '../screens/driver/outbox/StrandedNotice';
+import { keepAppOffline } from '../services/offlineShell';
+import { openOffline, type Offline } from '../services/outbox';
+import { systemClock } from '../services/outbox/ports';
+import { photoFiles } from '../services/photoFiles';
+import { selectUnsent } from '../services/today/selectors';
+import { useAccount } from '../session/AccountContext';
+import { OfflineContext, useOfflineState } from './offlineHooks';
 
-export const queueWrite: QueueWrite = async () => false;
+export { UnsentBanner } from '../screens/driver/outbox/UnsentBanner';
+
+/** The signed-in user's. */
+let current: Offline | null = null;
+
+export const queueWrite: QueueWrite = async (name, args) => current?.queueWrite(name, args) ?? false;
+
+export const useUnsentCount = (): number => useOfflineState(selectUnsent).length;
+
+/** Opens one user's stored work for as long as the caller is mounted. */
+function useStoredWork(http: Http, userId: string, drives: boolean) {
+  const dispatch = useDispatch();
+  const [tries, setTries] = useState(0);
+  const [opened, setOpened] = useState<Offline | 'failed' | null>(null);
+
+  useEffect(() => {
+    let wanted = true;
+    const opening = openOffline(
+      {
+        storage: AsyncStorage,
+        clock: systemClock,
+        http,
+        photos: photoFiles,
+        onSent: ({ kind }) => dispatch(api.util.invalidateTags([...endpoints[kind].resources])),
+      },
+      { serverUrl: http.serverUrl(), userId, drives },
+    ).catch(() => 'failed' as const);
+    void opening.then((result) => wanted && setOpened(result));
+    return () => {
+      wanted = false;
+      setOpened(null);
+      void opening.then((result) => result !== 'failed' && result.close());
+    };
+  }, [dispatch, http, userId, drives, tries]);
+
+  return { opened, retry: () => setTries(tries + 1) };
+}
+
+/** Sends and refreshes at the start, on reconnecting, on coming to the front, and when the server reports a change. */
+function Sync({ offline }: { offline: Offline }) {
+  const { isConnected, type } = useNetInfo();
+  const isInFront = useIsInFront();
+  const isOffline = isConnected === false;
+
+  useEffect(() => {
+    current = offline;
+    keepAppOffline();
+    return () => void (current = null);
+  }, [offline]);
+  useEffect(() => {
+    if (!isInFront) return;
+    if (!isOffline) void offline.sendNow();
+    void offline.refresh();
+  }, [offline, isOffline, type, isInFront]);
+  useLiveEvents((event) => {
+    if (touches(event, 'routes', 'manifests', 'organization')) void offline.refreshWhenQuiet();
+  });
+  return null;
+}
 
 /** Wraps every signed-in screen, inside the store, the session and the live client. */
 export function OfflineProvider({ children }: { children: ReactNode }) {
-  return children;
+  const { t } = useTranslation();
+  const { me } = useSession();
+  const { opened, retry } = useStoredWork(useHttp(), me.id, me.role === 'driver');
+
+  if (!opened) return <Loading />;
+  if (opened === 'failed') {
+    return (
+      <Empty
+        icon="hard-drive"
+        title={t("This phone's storage could not be read")}
+        message={t('Nothing has been changed or lost. Try again, or restart the phone.')}
+      >
+        <Button icon="refresh-cw" label={t('Retry')} onPress={retry} />
+      </Empty>
+    );
+  }
+  return (
+    <OfflineContext value={opened}>
+      <Sync offline={opened} />
+      {children}
+    </OfflineContext>
+  );
 }
 
-/** Drawn once for every role, above the navigator and below the status bar. */
-export function UnsentBanner() {
-  return null;
-}
-
-/** On Sign in, after the server has ended this user's session. */
-export function StrandedItems(_props: { user: { id: string; name: string } }) {
-  return null;
-}
-
-export function useUnsentCount(): number {
-  return 0;
+/** On Sign in, after the server has ended this user's session. It sends nothing. */
+export function StrandedItems({ user }: { user: { id: string; name: string } }) {
+  const { opened } = useStoredWork(useAccount().http, user.id, false);
+  if (!opened || opened === 'failed') return null;
+  return (
+    <OfflineContext value={opened}>
+      <StrandedNotice name={user.name} />
+    </OfflineContext>
+  );
 }

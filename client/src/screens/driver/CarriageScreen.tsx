@@ -1,0 +1,117 @@
+import { choicesIn, fieldsOf, fieldValue, type FieldHolder, type FieldOwner } from '@waste/core';
+import { useFormat, useSession } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Chip, Fact, IconLine, Notice, Row, Screen, Section, Tag, Text } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import type { WorkStop } from '../../services/today/overlay';
+import { papersOf, type Paper } from '../../services/today/papers';
+import { loadOf } from '../../services/today/progress';
+import { makeStyles } from '../../styles/theme';
+import { DeliveryTag } from './parts/DeliveryTag';
+import { RouteGone } from './parts/RouteGone';
+import { SignedBy } from './parts/SignedBy';
+import { useDay, useWorkRoute } from './parts/useDay';
+import { amountOf, wasteOf } from './parts/words';
+
+/** These are drawn as a card's heading or first lines. */
+const SHOWN_ABOVE = ['name', 'legalName', 'address', 'code', 'plate'];
+
+/** The profile's filled fields of one record. */
+function RegulatedFacts({ owner, record }: { owner: FieldOwner; record: FieldHolder }) {
+  const { t } = useTranslation();
+  return fieldsOf(useDay().rules, owner).map(({ key, label, input, options }) => {
+    const value = fieldValue(record, key);
+    if (value === '' || SHOWN_ABOVE.includes(key)) return null;
+    const named = (choice: string) => t(options?.find((option) => option.value === choice)?.label ?? choice);
+    const flag = value === 'yes' ? t('Yes') : t('No');
+    const words = input === 'flag' ? flag : options ? choicesIn(value).map(named).join(', ') : value;
+    return <Fact key={key} label={t(label)} value={words} />;
+  });
+}
+
+function Line({ stop }: { stop: WorkStop }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={useStyles().part}>
+      <Text variant="strong">{wasteOf(stop)}</Text>
+      <Row wrap gap={6}>
+        <Tag tone="done" label={amountOf(stop, format)} />
+        {stop.hazardous && <Tag tone="refused" icon="alert-triangle" label={t('Hazardous')} />}
+        <DeliveryTag delivery={stop.delivery} />
+      </Row>
+      <IconLine icon="map-pin">{[stop.siteName, stop.address].filter(Boolean).join(', ')}</IconLine>
+      {stop.collection && <Fact label={t('Collected')} value={format.dateTime(stop.collection.at)} />}
+      <RegulatedFacts owner="manifest" record={{ fields: stop.manifestFields }} />
+      <RegulatedFacts owner="line" record={stop.collection ?? {}} />
+      <RegulatedFacts owner="wasteType" record={stop.wasteType} />
+      <RegulatedFacts owner="site" record={stop.site} />
+    </View>
+  );
+}
+
+function PaperCard({ paper: { kind, number, stops, signatures } }: { paper: Paper }) {
+  const { t } = useTranslation();
+  const { generator } = stops[0];
+  return (
+    <Card>
+      <Row between wrap>
+        <Text variant="label">{t(kind.title)}</Text>
+        <Chip tone={number ? 'done' : 'waiting'} label={number ?? t('Number pending')} />
+      </Row>
+      <Text variant="heading">{generator.legalName}</Text>
+      <RegulatedFacts owner="generator" record={generator} />
+      {stops.map((stop) => (
+        <Line key={stop.id} stop={stop} />
+      ))}
+      <View style={useStyles().part}>
+        {signatures.map((signature) => (
+          <SignedBy key={signature.id} signature={signature} />
+        ))}
+        {stops.some((stop) => !stop.transporterSignatureId) && <Notice message={t('The driver has not signed yet.')} />}
+      </View>
+      <Text variant="caption">{t(kind.notice)}</Text>
+    </Card>
+  );
+}
+
+/** What is on the truck, for a roadside check. All of it comes from the phone. */
+export function CarriageScreen({ route: { params } }: ScreenProps<'Carriage'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { me } = useSession();
+  const { rules, organization } = useDay();
+  const route = useWorkRoute(params.routeId);
+  if (!route) return <RouteGone title={t('Carriage copy')} />;
+
+  return (
+    <Screen title={t('Carriage copy')} subtitle={`${route.plate} · ${format.date(route.date)}`}>
+      <Section title={t('Carried by')}>
+        <Card>
+          <Text variant="strong">{organization.name}</Text>
+          <RegulatedFacts owner="organization" record={organization} />
+          <Fact label={t('Driver')} value={me.name} />
+          <Fact label={t('Vehicle')} value={route.plate} />
+          <RegulatedFacts owner="vehicle" record={route.vehicle} />
+        </Card>
+      </Section>
+      <Section title={t('Going to')}>
+        <Card>
+          <Text variant="strong">{route.facility.name}</Text>
+          {!!route.facility.address && <IconLine icon="map-pin">{route.facility.address}</IconLine>}
+          <RegulatedFacts owner="facility" record={route.facility} />
+        </Card>
+      </Section>
+      <Section title={t('On the truck: {{total}}', { total: format.total(loadOf(route).total) })}>
+        {papersOf(route, rules).map((paper) => (
+          <PaperCard key={paper.key} paper={paper} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  part: { gap: 8, paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -1,0 +1,90 @@
+import { DRIVER_COMMAND_LABELS, endpoints, isDriverCommand, type Resource } from '@waste/core';
+import { useFormat, useRules } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Chip, FailureNotice, IconLine, Row, Text, useDialog } from '../../../components';
+import { useAppNavigation } from '../../../navigation/types';
+import { withPhotos, type OutboxItem } from '../../../services/outbox/item';
+import { mendablesOf } from '../../../services/outbox/mend';
+import { selectUnsent } from '../../../services/today/selectors';
+import { useOffline, useOfflineState } from '../../../store/offlineHooks';
+import { useSave } from '../parts/useSave';
+import { ShareButton } from './ShareButton';
+
+const CHANGE_LABELS: Partial<Record<Resource, string>> = {
+  requests: 'Pickup request',
+  routes: 'Route',
+  batches: 'Batch',
+  manifests: 'Manifest',
+  conflicts: 'Conflict',
+  notifications: 'Notifications',
+  users: 'User',
+};
+
+function labelOf({ kind }: OutboxItem): string {
+  const [resource]: readonly Resource[] = endpoints[kind].resources;
+  return isDriverCommand(kind) ? DRIVER_COMMAND_LABELS[kind] : (resource && CHANGE_LABELS[resource]) || 'Setup';
+}
+
+function Remedies({ item }: { item: OutboxItem }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dialog = useDialog();
+  const { resend, queue } = useOffline();
+  const { save, failure } = useSave();
+  const group = withPhotos(useOfflineState(selectUnsent), item.id);
+  const canMend = mendablesOf(item, useRules()).length > 0;
+  const isEvidence = isDriverCommand(item.kind);
+
+  async function remove() {
+    const question = {
+      title: t('Remove it from this phone?'),
+      message: isEvidence
+        ? t('Do this only once the office has the file. It cannot be undone.')
+        : t('This change will not be made.'),
+      confirmLabel: t('Remove'),
+      danger: true,
+    };
+    if (await dialog.confirm(question)) await save(() => queue.discard(item.id));
+  }
+
+  return (
+    <>
+      <FailureNotice failure={failure} />
+      {canMend && (
+        <Button icon="edit-2" label={t('Correct it')} onPress={() => navigation.navigate('Mend', { id: item.id })} />
+      )}
+      <Button small kind="secondary" icon="send" label={t('Send again')} onPress={() => save(() => resend(item.id))} />
+      {isEvidence && <ShareButton items={group} label={t('Share as a file')} />}
+      {(item.shared || !isEvidence) && (
+        <Button small kind="danger" icon="trash-2" label={t('Remove')} onPress={remove} />
+      )}
+    </>
+  );
+}
+
+/** `isHeld`: a photo that waits for its refused collection. */
+export function ItemCard({ item, isHeld }: { item: OutboxItem; isHeld: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isSending = useOfflineState((state) => state.activity.sendingId === item.id);
+  const isParked = item.state === 'parked';
+  const waiting = isHeld ? t('Waits for its collection') : t('Waiting to send');
+
+  return (
+    <Card>
+      <Row between wrap>
+        <Text variant="strong">{t(labelOf(item))}</Text>
+        {isParked && <Chip tone="refused" label={t('Refused')} />}
+        {!isParked && <Chip tone={isSending ? 'underWay' : 'waiting'} label={isSending ? t('Sending') : waiting} />}
+      </Row>
+      <IconLine icon="clock">{[item.subject, format.dateTime(item.queuedAt)].filter(Boolean).join(' · ')}</IconLine>
+      {item.lastError && !isParked && (
+        <IconLine icon="alert-circle">
+          {t('Try {{number}}: {{error}}', { number: item.attempts, error: format.failure(item.lastError) })}
+        </IconLine>
+      )}
+      {isParked && <FailureNotice failure={item.lastError} />}
+      {isParked && <Remedies item={item} />}
+    </Card>
+  );
+}

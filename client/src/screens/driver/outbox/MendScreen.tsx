@@ -1,0 +1,71 @@
+import { readQuantity } from '@waste/core';
+import { useRules } from '@waste/frontend';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, FailureNotice, QuantityInput, RuleInput, Screen, Text, TextBox } from '../../../components';
+import { SignaturePad } from '../../../components/SignaturePad';
+import type { ScreenProps } from '../../../navigation/types';
+import type { Command } from '../../../services/outbox/item';
+import { mendablesOf, type Mendable } from '../../../services/outbox/mend';
+import { useOffline } from '../../../store/offlineHooks';
+import { useSave } from '../parts/useSave';
+
+interface InputProps {
+  field: Mendable;
+  value: string;
+  error?: string;
+  onChange: (value: string) => void;
+}
+
+function MendInput({ field, ...input }: InputProps) {
+  const { t } = useTranslation();
+  if (field.input === 'rule') return <RuleInput rule={field.rule} {...input} />;
+  const Input = { quantity: QuantityInput, signature: SignaturePad, text: TextBox }[field.input];
+  return <Input label={t(field.label)} {...input} />;
+}
+
+function checkQuantity(text: unknown): true | string {
+  const reading = readQuantity(String(text));
+  return reading.kind === 'value' || reading.message;
+}
+
+/** Lets the values that the server refused be entered again. */
+export function MendScreen({ route: { params }, navigation }: ScreenProps<'Mend'>) {
+  const { t } = useTranslation();
+  const { store, resend } = useOffline();
+  const rules = useRules();
+  const [item] = useState(() => store.outbox.rows().find(({ id }) => id === params.id));
+  const { control, handleSubmit } = useForm<Record<string, unknown>>({ defaultValues: { ...item?.payload } });
+  const { save, isSaving, failure } = useSave();
+  const submit = handleSubmit(async (payload) => {
+    if (await save(() => resend(params.id, payload as Command['payload']))) navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('Correct it')}
+      subtitle={item?.subject}
+      footer={<Button label={t('Save and send')} busy={isSaving} onPress={submit} />}
+    >
+      <Text variant="second">{t('The server refused these entries. Everything else stays as it was recorded.')}</Text>
+      {(item ? mendablesOf(item, rules) : []).map((field) => (
+        <Controller
+          key={field.path}
+          control={control}
+          name={field.path}
+          rules={field.input === 'quantity' ? { validate: checkQuantity } : undefined}
+          render={({ field: { value, onChange }, fieldState: { isDirty, error } }) => (
+            <MendInput
+              field={field}
+              value={String(value ?? '')}
+              error={error?.message ?? (isDirty ? undefined : field.error)}
+              onChange={onChange}
+            />
+          )}
+        />
+      ))}
+      <FailureNotice failure={failure} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Stop } from '@waste/core';
+import { useFormat } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Icon, IconLine, Row, StatusChip, Tag, Text } from '../../../components';
+import type { WorkStop } from '../../../services/today/overlay';
+import { makeStyles, RADIUS, useColors } from '../../../styles/theme';
+import { DeliveryTag } from './DeliveryTag';
+import { amountOf, wasteOf } from './words';
+
+interface Props {
+  stop: Stop & Partial<WorkStop>;
+  number: number;
+  isNext?: boolean;
+  onPress?: () => unknown;
+}
+
+export function StopCard({ stop, number, isNext, onPress }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const format = useFormat();
+  return (
+    <Card selected={isNext} onPress={onPress}>
+      <Row gap={12}>
+        <View style={[styles.badge, isNext && styles.nextBadge]}>
+          {stop.status === 'pending' ? (
+            <Text variant="strong" allowFontScaling={false} style={isNext && styles.nextNumber}>
+              {number}
+            </Text>
+          ) : (
+            <Icon name={stop.status === 'collected' ? 'check' : 'x'} size={20} color={colors.text} />
+          )}
+        </View>
+        <View style={styles.names}>
+          <Text variant="strong">{stop.siteName}</Text>
+          <Text variant="caption">{stop.generatorName}</Text>
+        </View>
+        <View>
+          <StatusChip status={stop.status} />
+        </View>
+      </Row>
+      {!!stop.address && <IconLine icon="map-pin">{stop.address}</IconLine>}
+      {!!stop.skipReason && <IconLine icon="message-square">{stop.skipReason}</IconLine>}
+      <Row wrap gap={6}>
+        <Tag label={wasteOf(stop)} />
+        {stop.status !== 'skipped' && (
+          <Tag tone={stop.collection ? 'done' : undefined} label={amountOf(stop, format)} />
+        )}
+        {stop.hazardous && <Tag tone="refused" icon="alert-triangle" label={t('Hazardous')} />}
+        {stop.keptFromVersion !== undefined && <Tag tone="waiting" label={t('Changed by the office')} />}
+        <DeliveryTag delivery={stop.delivery ?? 'sent'} />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  badge: {
+    width: 38,
+    height: 38,
+    borderRadius: RADIUS.small,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.field,
+  },
+  nextBadge: { backgroundColor: colors.action },
+  nextNumber: { color: colors.onAction },
+  names: { flex: 1 },
+}));

@@ -1,0 +1,20 @@
+import type { Point } from '@waste/core';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
+import { toast } from '../../../components';
+
+const open = (url: string) => Linking.openURL(url).catch(() => toast.error(t('No app on this phone can open that')));
+
+export const callNumber = (phone: string) => open(`tel:${phone.replace(/[^\d+]/g, '')}`);
+
+/** Hands a place to the phone's own maps app. */
+export function openDirections({ lat, lng }: Point) {
+  const place = `${lat},${lng}`;
+  return open(
+    Platform.select({
+      ios: `maps://?daddr=${place}`,
+      android: `geo:${place}?q=${place}`,
+      default: `https://www.google.com/maps/dir/?api=1&destination=${place}`,
+    }),
+  );
+}

@@ -1,0 +1,17 @@
+import { localDate, rulesFor } from '@waste/core';
+import { useSession } from '@waste/frontend';
+import { useMemo } from 'react';
+import { selectDay, selectRoutes } from '../../../services/today/selectors';
+import { useOfflineState } from '../../../store/offlineHooks';
+
+/** The driver's cached routes with all queued work applied, and the rules that were cached with them. */
+export function useDay() {
+  const session = useSession();
+  const day = useOfflineState(selectDay);
+  const routes = useOfflineState(selectRoutes);
+  const organization = day?.organization ?? session.organization;
+  const rules = useMemo(() => rulesFor(organization), [organization]);
+  return { routes, organization, rules, fetchedAt: day?.fetchedAt, date: localDate(new Date(), organization.timeZone) };
+}
+
+export const useWorkRoute = (id: string) => useOfflineState(selectRoutes).find((route) => route.id === id);

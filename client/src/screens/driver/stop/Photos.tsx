@@ -1,0 +1,125 @@
+import { LIMITS } from '@waste/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, Pressable, View, type ImageStyle } from 'react-native';
+import { Button, Dialog, Icon, Notice, Row, Text } from '../../../components';
+import type { VisitLine } from '../../../services/collection/visit';
+import { photoFiles } from '../../../services/photoFiles';
+import { makeStyles, PRESSED, RADIUS, useColors } from '../../../styles/theme';
+import { SettingsHint } from '../parts/SettingsHint';
+import type { VisitForm } from './useVisit';
+
+type Camera = VisitForm['camera'];
+
+function KeptPhoto({ id, style, whole }: { id: string; style: ImageStyle; whole?: boolean }) {
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => void photoFiles.uri(id).then(setUri, () => setUri(null)), [id]);
+  return uri ? (
+    <Image source={{ uri }} resizeMode={whole ? 'contain' : 'cover'} style={style} />
+  ) : (
+    <View style={style} />
+  );
+}
+
+function CameraProblem({ access, hazardous }: { access: Camera['access']; hazardous: boolean }) {
+  const { t } = useTranslation();
+  const tone = hazardous ? 'refused' : 'waiting';
+  const consequence = hazardous
+    ? t('Hazardous waste cannot be collected without a photo.')
+    : t('This waste can be collected without a photo.');
+  if (access === 'absent')
+    return <Notice tone={tone} icon="camera-off" title={t('The camera could not be opened')} message={consequence} />;
+  if (access === 'usable') return null;
+  return (
+    <SettingsHint
+      tone={tone}
+      icon="camera-off"
+      title={t('The camera is off for this app')}
+      message={`${consequence} ${t('Turn on Camera in settings, then come back.')}`}
+    />
+  );
+}
+
+export function Photos({ camera, entry: { stop, line } }: { camera: Camera; entry: VisitLine }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const [shownId, show] = useState<string | null>(null);
+  const take = (replaces: string | null) => camera.take({ stopId: stop.id, replaces });
+  const closing = (action: () => unknown) => () => {
+    show(null);
+    action();
+  };
+
+  return (
+    <View style={styles.photos}>
+      <Text variant="label">
+        {t('Photos, {{taken}} of {{most}}', { taken: line.photos.length, most: LIMITS.photosPerEvent })}
+      </Text>
+      <Row>
+        {line.photos.map(({ id }, i) => (
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={t('Photo {{number}}', { number: i + 1 })}
+            onPress={() => show(id)}
+            style={({ pressed }) => [styles.slot, pressed && PRESSED]}
+          >
+            <KeptPhoto id={id} style={styles.thumb} />
+          </Pressable>
+        ))}
+        {line.photos.length < LIMITS.photosPerEvent && (
+          <Pressable
+            role="button"
+            aria-label={t('Take photo')}
+            disabled={camera.isBusy}
+            onPress={() => take(null)}
+            style={({ pressed }) => [styles.add, pressed && PRESSED]}
+          >
+            {camera.isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.action} />
+            ) : (
+              <Icon name="camera" size={26} color={colors.action} />
+            )}
+            <Text variant="label" tone="done" center>
+              {t('Take photo')}
+            </Text>
+          </Pressable>
+        )}
+      </Row>
+      {camera.failedAt === stop.id && (
+        <Notice
+          tone="refused"
+          message={t('The photo was not kept. Check that the phone has free space, and take it again.')}
+        />
+      )}
+      <CameraProblem access={camera.access} hazardous={stop.hazardous} />
+      {shownId && (
+        <Dialog title={t('Photo')} onClose={() => show(null)}>
+          <KeptPhoto whole id={shownId} style={styles.preview} />
+          <Button label={t('Keep')} onPress={() => show(null)} />
+          <Button kind="secondary" icon="camera" label={t('Retake')} onPress={closing(() => take(shownId))} />
+          <Button kind="danger" icon="trash-2" label={t('Remove')} onPress={closing(() => camera.remove(shownId))} />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  photos: { gap: 8 },
+  slot: { width: '31.5%', height: 96 },
+  thumb: { width: '100%', height: '100%', borderRadius: RADIUS.field, backgroundColor: colors.field },
+  add: {
+    flex: 1,
+    minHeight: 96,
+    gap: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.action,
+  },
+  preview: { width: '100%', height: 300, borderRadius: RADIUS.field, backgroundColor: colors.field },
+}));

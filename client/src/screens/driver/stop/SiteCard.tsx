@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, IconLine, Row, Text } from '../../../components';
+import type { WorkStop } from '../../../services/today/overlay';
+import { callNumber, openDirections } from '../parts/links';
+
+export function SiteCard({ stop }: { stop: WorkStop }) {
+  const { t } = useTranslation();
+  const { contactName, contactPhone, openingHours, accessNotes } = stop.site;
+  const lines = [
+    ['map-pin', stop.address],
+    ['user', [contactName, contactPhone].filter(Boolean).join(' · ')],
+    ['clock', openingHours],
+    ['key', accessNotes],
+    ['message-square', stop.notes],
+  ] as const;
+
+  return (
+    <Card>
+      <Text variant="strong">{stop.generatorName}</Text>
+      {lines.map(
+        ([icon, text]) =>
+          !!text && (
+            <IconLine key={icon} icon={icon}>
+              {text}
+            </IconLine>
+          ),
+      )}
+      <Row>
+        {!!contactPhone && (
+          <Button
+            kind="secondary"
+            icon="phone"
+            label={t('Call')}
+            onPress={() => callNumber(contactPhone)}
+            style={styles.half}
+          />
+        )}
+        <Button
+          kind="secondary"
+          icon="navigation"
+          label={t('Directions')}
+          onPress={() => openDirections(stop)}
+          style={styles.half}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

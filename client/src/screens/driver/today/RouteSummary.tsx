@@ -1,0 +1,58 @@
+import { useFormat } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, IconLine, Notice, Row, StatusChip, Text, Tile } from '../../../components';
+import { useAppNavigation } from '../../../navigation/types';
+import type { WorkRoute } from '../../../services/today/overlay';
+import { carriedStops, loadOf, pendingStops } from '../../../services/today/progress';
+
+export function RouteSummary({ route, dayName }: { route: WorkRoute; dayName: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const load = loadOf(route);
+  const capacity = format.quantity(route.vehicle.capacityKg, 'kg');
+  const total = route.stops.length;
+  const isDelivering = route.status === 'in_progress' && route.departedAt !== null;
+
+  return (
+    <Card>
+      <Row between wrap>
+        <Text variant="heading">{`${route.plate} · ${dayName}`}</Text>
+        <StatusChip status={isDelivering ? 'in_transit' : route.status} />
+      </Row>
+      <IconLine icon="flag">{[route.facilityName, route.facility.address].filter(Boolean).join(', ')}</IconLine>
+      <Row>
+        <Tile
+          tone="done"
+          icon="check-circle"
+          value={t('{{done}} of {{total}}', { done: total - pendingStops(route).length, total })}
+          label={t('Stops done')}
+        />
+        <Tile
+          tone={load.over ? 'refused' : 'underWay'}
+          icon="truck"
+          value={format.total(load.total)}
+          label={t('{{percent}}% of {{capacity}}', { percent: load.percent, capacity })}
+        />
+      </Row>
+      {load.over && (
+        <Notice
+          title={t('Over capacity: {{percent}}%', { percent: load.percent })}
+          message={t('You can go on, but check that the load is safe and legal.')}
+        />
+      )}
+      {route.withdrawn && (
+        <Notice message={t('The office has changed this route. What you recorded is kept, and will be sent.')} />
+      )}
+      {carriedStops(route).length > 0 && (
+        <Button
+          small
+          kind="secondary"
+          icon="file-text"
+          label={t('Carriage copy')}
+          onPress={() => navigation.navigate('Carriage', { routeId: route.id })}
+        />
+      )}
+    </Card>
+  );
+}

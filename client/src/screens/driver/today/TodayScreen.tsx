@@ -1,0 +1,97 @@
+import { useFormat } from '@waste/frontend';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips, FailureNotice, IconLine, PagedList, Screen } from '../../../components';
+import { useAppNavigation } from '../../../navigation/types';
+import { currentRoute, pendingStops } from '../../../services/today/progress';
+import { selectRoutes } from '../../../services/today/selectors';
+import { useOffline, useOfflineState } from '../../../store/offlineHooks';
+import { StopCard } from '../parts/StopCard';
+import { useDay } from '../parts/useDay';
+import { RouteAction } from './RouteAction';
+import { RouteSummary } from './RouteSummary';
+
+/** Goes back to the form that was open when the app was killed. */
+function useReopenedForm() {
+  const navigation = useAppNavigation();
+  const { store } = useOffline();
+  useEffect(() => {
+    const pending = selectRoutes(store.redux.getState()).flatMap(pendingStops);
+    const stop = pending.find(({ id }) => store.drafts.rows().some((draft) => draft.openStopId === id));
+    if (stop) navigation.navigate('Stop', { routeId: stop.routeId, stopId: stop.id });
+  }, [navigation, store]);
+}
+
+function CacheAge({ fetchedAt }: { fetchedAt: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const failure = useOfflineState((state) => state.activity.refreshFailure);
+  if (failure?.code === 'not_stored') return <FailureNotice failure={failure} />;
+  if (!failure) return null;
+  return (
+    <IconLine icon="wifi-off">{t('Working offline. Updated {{time}}', { time: format.dateTime(fetchedAt) })}</IconLine>
+  );
+}
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { refresh, sendNow } = useOffline();
+  const { routes, date, fetchedAt } = useDay();
+  const failure = useOfflineState((state) => state.activity.refreshFailure) ?? undefined;
+  const [chosenId, choose] = useState<string>();
+  useReopenedForm();
+
+  const route = routes.find(({ id }) => id === chosenId) ?? currentRoute(routes) ?? routes[0];
+  const stops = route?.stops ?? [];
+  const nextId = route?.status === 'in_progress' ? pendingStops(route)[0]?.id : undefined;
+  const dayName = (day: string) => (day === date ? t('Today') : format.date(day));
+  const refetch = () => {
+    void sendNow();
+    return refresh();
+  };
+
+  const header = (
+    <>
+      {fetchedAt && <CacheAge fetchedAt={fetchedAt} />}
+      {routes.length > 1 && (
+        <ChoiceChips
+          scroll
+          label={t('Routes')}
+          options={routes.map((one) => ({ value: one.id, label: `${dayName(one.date)} · ${one.plate}` }))}
+          value={route?.id}
+          onChange={choose}
+        />
+      )}
+      {route && <RouteSummary route={route} dayName={dayName(route.date)} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('Today')}
+      subtitle={format.date(date)}
+      scroll={false}
+      footer={route && <RouteAction route={route} />}
+    >
+      <PagedList
+        list={{ items: fetchedAt || route ? stops : undefined, failure, refetch }}
+        header={header}
+        empty={{
+          icon: 'truck',
+          title: t('No routes planned'),
+          message: t('Routes for the next 7 days appear here, and stay on the phone with no signal.'),
+        }}
+        renderItem={(stop) => (
+          <StopCard
+            stop={stop}
+            number={stops.indexOf(stop) + 1}
+            isNext={stop.id === nextId}
+            onPress={() => navigation.navigate('Stop', { routeId: stop.routeId, stopId: stop.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { UNREACHABLE, type Failure } from '@waste/frontend';
+import { isKind, type OutboxItem } from './item';
+import type { Ports } from './ports';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+const PHOTO_GONE: Failure = { status: 410, code: 'photo_gone', message: "The photo's file is no longer on this phone" };
+
+async function upload({ http, photos }: Ports, { id, payload }: OutboxItem<'addPhoto'>, signal: AbortSignal) {
+  const file = await photos.formPart(id);
+  if (!file) throw PHOTO_GONE;
+  const data = new FormData();
+  data.append('clientId', id);
+  if (payload.takenAt) data.append('takenAt', payload.takenAt);
+  data.append('photo', file);
+  return http.call('addPhoto', payload, { data, signal, timeout: UPLOAD_TIMEOUT_MS });
+}
+
+/** Sends one item. It resolves only on a reply that names the item's clientId. */
+export async function deliver(ports: Ports, item: OutboxItem, signal: AbortSignal): Promise<void> {
+  const reply: unknown = isKind(item, 'addPhoto')
+    ? await upload(ports, item, signal)
+    : await ports.http.call(item.kind, item.payload as never, { signal });
+  if ((reply as { clientId?: unknown } | undefined)?.clientId !== item.id) throw UNREACHABLE;
+}

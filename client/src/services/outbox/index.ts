@@ -1,0 +1,78 @@
+import { endpoints, isQueueable, type EndpointName } from '@waste/core';
+import { createDrafts } from '../collection/drafts';
+import { createRefresher } from '../today/refresh';
+import { nextToSend, type Command } from './item';
+import type { Ports } from './ports';
+import { createQueue } from './queue';
+import { createSender } from './sender';
+import { openStore, type Owner } from './store';
+
+export interface OfflineUser extends Owner {
+  /** Only a driver has routes to cache. */
+  drives: boolean;
+}
+
+/** One user's outbox, drafts and cached routes. Nothing is sent until `sendNow` or `enqueue` is called. */
+export async function openOffline(ports: Ports, { drives, ...owner }: OfflineUser) {
+  const store = await openStore(ports.storage, owner);
+  const closing = new AbortController();
+  const queue = createQueue(store, ports);
+  const refreshToday = createRefresher(store, queue, ports, closing.signal);
+  const sender = createSender(store, ports, closing.signal, () => void refresh());
+  const drafts = createDrafts(store, ports);
+
+  /** Brings the cache up to date with the server. It never rejects. */
+  async function refresh(): Promise<void> {
+    if (!drives) {
+      await queue.clearSent(store.outbox.rows().filter((item) => item.state === 'sent')).catch(() => undefined);
+      return;
+    }
+    await refreshToday();
+    // The system can miss that the signal is back; a reply proves it.
+    const waitsForSignal = nextToSend(store.outbox.rows())?.lastError?.status === 0 && store.activity().nextTryAt;
+    if (waitsForSignal && !store.activity().refreshFailure) void sender.sendNow();
+  }
+
+  /** Resolves once the commands are in storage. If it rejects, none of them is kept or sent. */
+  async function enqueue(commands: Command[]): Promise<void> {
+    await queue.add(commands);
+    void sender.send();
+  }
+
+  return {
+    store,
+    queue,
+    drafts,
+    enqueue,
+    refresh,
+    /** Lets a run of sending finish first, since each item that it sends is itself a change. */
+    refreshWhenQuiet: () => sender.send().then(refresh),
+    sendNow: sender.sendNow,
+    /** A new clientId, and the time by the phone's clock. */
+    stamp: () => ({ clientId: ports.http.newId(), at: new Date(ports.clock.now()).toISOString() }),
+
+    /** Queues a visit's commands in place of its draft. */
+    async confirm(commands: Command[]): Promise<void> {
+      await queue.add(commands);
+      drafts.dropConfirmed();
+      void sender.send();
+    },
+
+    async resend(id: string, mended?: Command['payload']): Promise<void> {
+      await queue.unpark(id, mended);
+      void sender.sendNow();
+    },
+
+    /** For a write that was sent directly and may succeed later. */
+    async queueWrite(kind: EndpointName, payload: { clientId: string }): Promise<boolean> {
+      if (!isQueueable(endpoints[kind])) return false;
+      await enqueue([{ kind, payload, subject: '', routeId: null }]);
+      return true;
+    },
+
+    /** Stops all traffic, so that nothing goes out under the next user's token. */
+    close: () => closing.abort(),
+  };
+}
+
+export type Offline = Awaited<ReturnType<typeof openOffline>>;

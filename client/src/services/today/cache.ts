@@ -1,0 +1,82 @@
+import type { Organization, Route, RouteSheet, SheetStop, Signature, Today } from '@waste/core';
+
+export interface CachedStop extends SheetStop {
+  /** The office has taken this stop away, but the phone holds work on it. This is the last route version that had it. */
+  keptFromVersion?: number;
+}
+
+export interface CachedRoute extends Omit<RouteSheet, 'stops'> {
+  stops: CachedStop[];
+  /** The server no longer lists this route for the driver, but the phone holds work on it. */
+  withdrawn?: boolean;
+}
+
+/** The cache is stored in small rows, since Android cannot read a large one. */
+export type CacheRow = { id: string } & (
+  | { kind: 'day'; organization: Organization; fetchedAt: string }
+  | { kind: 'route'; route: Omit<CachedRoute, 'stops' | 'signatures'> }
+  | { kind: 'stop'; routeId: string; place: number; stop: CachedStop }
+  | { kind: 'signature'; routeId: string; signature: Signature }
+  | { kind: 'history'; route: Route }
+);
+
+export function rowsOfKind<Kind extends CacheRow['kind']>(rows: CacheRow[], kind: Kind) {
+  return rows.filter((row): row is CacheRow & { kind: Kind } => row.kind === kind);
+}
+
+export function toRows({ stops, signatures, ...route }: CachedRoute): CacheRow[] {
+  const routeId = route.id;
+  return [
+    { id: `route/${routeId}`, kind: 'route', route },
+    ...stops.map((stop, place) => ({ id: `stop/${routeId}/${stop.id}`, kind: 'stop' as const, routeId, place, stop })),
+    ...signatures.map((signature) => ({
+      id: `signature/${routeId}/${signature.id}`,
+      kind: 'signature' as const,
+      routeId,
+      signature,
+    })),
+  ];
+}
+
+/** The cached routes, the earliest first. */
+export function toRoutes(rows: CacheRow[]): CachedRoute[] {
+  const stops = rowsOfKind(rows, 'stop').sort((a, b) => a.place - b.place);
+  const signatures = rowsOfKind(rows, 'signature');
+  return rowsOfKind(rows, 'route')
+    .map(({ route }) => ({
+      ...route,
+      stops: stops.filter((row) => row.routeId === route.id).map((row) => row.stop),
+      signatures: signatures.filter((row) => row.routeId === route.id).map((row) => row.signature),
+    }))
+    .sort((a, b) => a.date.localeCompare(b.date) || a.id.localeCompare(b.id));
+}
+
+/** The routes and stops on which the phone holds work that a reply may not include. */
+export interface HeldWork {
+  routeIds: Set<string | null>;
+  stopIds: Set<string>;
+}
+
+function keepStops(old: CachedRoute, keep: (stop: CachedStop) => boolean): CachedStop[] {
+  return old.stops.filter(keep).map((stop) => ({ keptFromVersion: old.version, ...stop }));
+}
+
+/** The server's routes, plus whatever the office took away that the driver has already worked on. */
+export function mergeToday(cached: CachedRoute[], fresh: Today, held: HeldWork): CachedRoute[] {
+  const listed = fresh.routes.map((route): CachedRoute => {
+    const old = cached.find(({ id }) => id === route.id);
+    if (!old) return route;
+    const planned = new Set(route.stops.map((stop) => stop.id));
+    const kept = keepStops(old, (stop) => held.stopIds.has(stop.id) && !planned.has(stop.id));
+    return { ...route, stops: [...kept, ...route.stops] };
+  });
+  const withdrawn = cached
+    .filter((old) => held.routeIds.has(old.id) && !listed.some(({ id }) => id === old.id))
+    .map((old) => ({
+      ...old,
+      withdrawn: true,
+      stops: keepStops(old, (stop) => held.stopIds.has(stop.id) || stop.status !== 'pending'),
+    }))
+    .filter((route) => route.stops.length > 0);
+  return [...withdrawn, ...listed];
+}

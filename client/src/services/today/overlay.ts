@@ -1,0 +1,93 @@
+import { batchStatus, hasArrived, routeStatus, type Signature } from '@waste/core';
+import { isKind, type OutboxItem } from '../outbox/item';
+import type { CachedRoute, CachedStop } from './cache';
+
+/** How far the driver's work has got towards the server. */
+export type Delivery = 'sent' | 'waiting' | 'attention';
+
+export type ShownSignature = Pick<Signature, 'id' | 'role' | 'signerName' | 'svgPath' | 'signedAt'>;
+
+export interface WorkStop extends CachedStop {
+  delivery: Delivery;
+}
+
+/** A route as the driver knows it: the server's last word, plus all that the phone has recorded since. */
+export interface WorkRoute extends Omit<CachedRoute, 'stops' | 'signatures'> {
+  stops: WorkStop[];
+  signatures: ShownSignature[];
+  delivery: Delivery;
+}
+
+function deliveryOf(items: OutboxItem[]): Delivery {
+  if (items.some((item) => item.state === 'parked')) return 'attention';
+  return items.some((item) => item.state === 'waiting') ? 'waiting' : 'sent';
+}
+
+const timeOf = ({ payload, queuedAt }: OutboxItem<'startRoute'>) => payload.at ?? queuedAt;
+
+function signaturesIn(item: OutboxItem): ShownSignature[] {
+  if (isKind(item, 'collectStop'))
+    return [{ signedAt: timeOf(item), ...item.payload.signature, id: item.id, role: 'generator' }];
+  if (!isKind(item, 'sign')) return [];
+  const { signerName, svgPath } = item.payload;
+  return [{ id: item.id, role: 'transporter', signerName, svgPath, signedAt: item.payload.at ?? item.queuedAt }];
+}
+
+function withItem(stop: CachedStop, item: OutboxItem): CachedStop {
+  if (isKind(item, 'collectStop') && !stop.collection) {
+    const { qty, unit, fields = {} } = item.payload;
+    const { densityKgPerM3 } = stop.wasteType;
+    const collection = { qty: String(qty), unit, fields, densityKgPerM3, at: timeOf(item) };
+    return { ...stop, status: 'collected', collection, generatorSignatureId: item.id };
+  }
+  if (isKind(item, 'skipStop') && stop.status === 'pending')
+    return { ...stop, status: 'skipped', skipReason: item.payload.reason };
+  if (isKind(item, 'sign')) return { ...stop, transporterSignatureId: stop.transporterSignatureId ?? item.id };
+  return stop;
+}
+
+function overlayStop(cached: CachedStop, items: OutboxItem[], departed: boolean): WorkStop {
+  const own = items.filter((item) =>
+    isKind(item, 'sign') ? item.payload.stopIds?.includes(cached.id) : item.payload.id === cached.id,
+  );
+  const photos = items.filter((item) => item.kind === 'addPhoto' && item.stopId === cached.id);
+  const stop = own.reduce(withItem, cached);
+  const facts = { planned: stop.status === 'pending', collected: stop.status === 'collected', departed };
+  const unchanged = hasArrived(stop.batchStatus) || (own.length === 0 && !facts.collected);
+  return {
+    ...stop,
+    batchStatus: unchanged
+      ? stop.batchStatus
+      : batchStatus({ ...facts, cancelled: false, qtyReceived: null, qtyRejected: null, treated: false }),
+    delivery: deliveryOf([...own, ...photos]),
+  };
+}
+
+/** An item that the cached route already includes changes nothing, so it is safe to apply twice. */
+export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRoute {
+  const items = outbox.filter((item) => item.routeId === route.id);
+  const start = items.find((item) => isKind(item, 'startRoute'));
+  const departure = items.find((item) => isKind(item, 'departRoute'));
+  const startedAt = route.startedAt ?? (start ? timeOf(start) : null);
+  const departedAt = route.departedAt ?? (departure ? timeOf(departure) : null);
+  const stops = route.stops
+    .map((stop) => overlayStop(stop, items, departedAt !== null))
+    // The server reopens stops that were added after the truck had left.
+    .filter((stop) => !departure || stop.status !== 'pending');
+  const having = (status: WorkStop['status']) => stops.filter((stop) => stop.status === status);
+  return {
+    ...route,
+    startedAt,
+    departedAt,
+    stops,
+    status: routeStatus({
+      previous: route.status,
+      started: startedAt !== null,
+      pendingStops: having('pending').length,
+      skippedStops: having('skipped').length,
+      carried: having('collected').map((stop) => stop.batchStatus),
+    }),
+    signatures: [...route.signatures, ...items.flatMap(signaturesIn)],
+    delivery: deliveryOf(items),
+  };
+}

@@ -1,0 +1,35 @@
+import { capacityUse, manifestGroup, type CapacityUse, type Profile } from '@waste/core';
+import type { WorkRoute, WorkStop } from './overlay';
+
+export const pendingStops = (route: WorkRoute): WorkStop[] => route.stops.filter((stop) => stop.status === 'pending');
+
+export const carriedStops = (route: WorkRoute): WorkStop[] => route.stops.filter((stop) => stop.status === 'collected');
+
+export function loadOf(route: WorkRoute): CapacityUse {
+  const weighed = carriedStops(route).flatMap((stop) => stop.collection ?? []);
+  return capacityUse(weighed, route.vehicle.capacityKg);
+}
+
+/** Collected stops that await the driver's signature, once no pending stop would join their manifest. */
+export function stopsToSign(route: WorkRoute, rules: Profile): WorkStop[] {
+  const growing = new Set(pendingStops(route).map((stop) => manifestGroup(rules, stop)));
+  return carriedStops(route).filter((stop) => !stop.transporterSignatureId && !growing.has(manifestGroup(rules, stop)));
+}
+
+export type NextStep = 'start' | 'sign' | 'collect' | 'depart' | 'deliver' | 'done';
+
+export function nextStep(route: WorkRoute, rules: Profile): NextStep {
+  if (route.status === 'planned') return 'start';
+  if (stopsToSign(route, rules).length > 0) return 'sign';
+  if (pendingStops(route).length > 0) return 'collect';
+  if (route.status !== 'in_progress') return 'done';
+  return route.departedAt ? 'deliver' : 'depart';
+}
+
+/** The route being driven, else the next one. */
+export function currentRoute(routes: WorkRoute[]): WorkRoute | undefined {
+  const underWay = routes.filter((route) => route.status === 'in_progress');
+  return (
+    underWay.find((route) => !route.departedAt) ?? underWay[0] ?? routes.find((route) => route.status === 'planned')
+  );
+}

@@ -1,0 +1,28 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isUnsent } from '../outbox/item';
+import type { OfflineState } from '../outbox/store';
+import { rowsOfKind, toRoutes } from './cache';
+import { overlayRoute } from './overlay';
+
+const selectCache = (state: OfflineState) => state.cache.rows;
+
+const selectSavedItems = createSelector(
+  [(state: OfflineState) => state.outbox.rows, (state: OfflineState) => state.activity.saving],
+  (items, saving) => items.filter((item) => !saving.includes(item.id)),
+);
+
+export const selectUnsent = createSelector([selectSavedItems], (items) => items.filter(isUnsent));
+
+export const selectRoutes = createSelector(
+  [createSelector([selectCache], toRoutes), selectSavedItems],
+  (routes, items) => routes.map((route) => overlayRoute(route, items)),
+);
+
+/** Undefined until the first reply. */
+export const selectDay = createSelector([selectCache], (rows) => rowsOfKind(rows, 'day').at(0));
+
+export const selectHistory = createSelector([selectCache], (rows) =>
+  rowsOfKind(rows, 'history')
+    .map((row) => row.route)
+    .sort((a, b) => b.id.localeCompare(a.id)),
+);

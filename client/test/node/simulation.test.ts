@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { startStandIn } from '../../../server/test/support/standIn';
+import { createWorld, runSchedule, seeded, type Plan } from './support/simulation';
+
+const RUNS = Number(process.env.SIMULATION_RUNS ?? 200);
+const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
+const RUNS_PER_SERVER = 200;
+
+function planFor(seed: number): Plan {
+  const random = seeded(-seed);
+  return Array.from({ length: random.pick([1, 2, 2, 3]) }, () => ({
+    site: random.pick([0, 1]),
+    collect: random.chance(0.8),
+  }));
+}
+
+const faultless = new Map<string, object>();
+const batches = Array.from({ length: Math.ceil(RUNS / RUNS_PER_SERVER) }, (_, i) => [
+  FIRST_SEED + i * RUNS_PER_SERVER,
+  FIRST_SEED + Math.min(RUNS, (i + 1) * RUNS_PER_SERVER) - 1,
+]);
+
+test.each(batches)(
+  'every confirmed item arrives exactly once, under the faults of seeds %i to %i',
+  async (first, last) => {
+    const standIn = await startStandIn();
+    const world = await createWorld(standIn);
+    const failures: string[] = [];
+    for (let seed = first; seed <= last; seed++) {
+      const plan = planFor(seed);
+      const admin = seed % 2 === 0;
+      try {
+        const statuses = await runSchedule(world, plan, { seed, faults: true, admin });
+        if (admin) continue;
+        const key = JSON.stringify(plan);
+        if (!faultless.has(key)) faultless.set(key, await runSchedule(world, plan, { seed, faults: false, admin }));
+        expect(statuses).toEqual(faultless.get(key));
+      } catch (error) {
+        const { message, actual } = error as Error & { actual?: unknown };
+        failures.push(`SIMULATION_SEED=${seed}: ${message} ${JSON.stringify(actual) ?? ''}`);
+        standIn.fault = () => undefined;
+      }
+    }
+    await standIn.close();
+
+    expect(failures).toEqual([]);
+    const troubles = [
+      'kill',
+      'drop',
+      'lose_reply',
+      'fail',
+      'html',
+      'token expiry',
+      'remove',
+      'reassign',
+      'cancelRoute',
+    ];
+    if (last - first >= 100) expect(Object.keys(world.met)).toEqual(expect.arrayContaining(troubles));
+  },
+  900_000,
+);
