@@ -1,3 +1,4 @@
 import type { Handlers } from '../controllers/handler';
+import { importOutbox } from '../services/outboxImport';
 
-export const outboxRoutes = {} satisfies Handlers;
+export const outboxRoutes = { importOutbox } satisfies Handlers;

@@ -13,7 +13,7 @@ import {
   type Fix,
   type Profile,
 } from '@waste/core';
-import type { Command } from '../outbox/item';
+import type { Command, CommandOf } from '../outbox/item';
 import { signCommand, versionShown } from '../today/commands';
 import type { WorkRoute, WorkStop } from '../today/overlay';
 import type { Draft, DraftLine } from './draft';
@@ -128,7 +128,7 @@ export function visitCommands(visit: Visit, driverName: string, at: string): Com
 
   const commands = linesOf(visit).flatMap(({ stop, line }): Command[] => {
     const about = { subject: stop.siteName, routeId: route.id, stopId: stop.id };
-    const collection: Command<'collectStop'> = {
+    const collection: CommandOf<'collectStop'> = {
       ...about,
       kind: 'collectStop',
       payload: {
@@ -145,7 +145,7 @@ export function visitCommands(visit: Visit, driverName: string, at: string): Com
         signature: { signerName: draft.signerName.trim(), ...signature },
       },
     };
-    const photos = line.photos.map(({ id, takenAt }): Command<'addPhoto'> => ({
+    const photos = line.photos.map(({ id, takenAt }): CommandOf<'addPhoto'> => ({
       ...about,
       kind: 'addPhoto',
       payload: { id: line.clientId, clientId: id, takenAt },

@@ -1,15 +1,15 @@
 import { UNREACHABLE, type Failure } from '@waste/frontend';
-import { isKind, type OutboxItem } from './item';
+import { isKind, type CommandOf, type OutboxItem } from './item';
 import type { Ports } from './ports';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 const PHOTO_GONE: Failure = { status: 410, code: 'photo_gone', message: "The photo's file is no longer on this phone" };
 
-async function upload({ http, photos }: Ports, { id, payload }: OutboxItem<'addPhoto'>, signal: AbortSignal) {
-  const file = await photos.formPart(id);
+async function upload({ http, photos }: Ports, { payload }: CommandOf<'addPhoto'>, signal: AbortSignal) {
+  const file = await photos.formPart(payload.clientId);
   if (!file) throw PHOTO_GONE;
   const data = new FormData();
-  data.append('clientId', id);
+  data.append('clientId', payload.clientId);
   if (payload.takenAt) data.append('takenAt', payload.takenAt);
   data.append('photo', file);
   return http.call('addPhoto', payload, { data, signal, timeout: UPLOAD_TIMEOUT_MS });

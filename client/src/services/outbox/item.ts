@@ -2,9 +2,10 @@ import type { EndpointName } from '@waste/core';
 import type { Args, Failure } from '@waste/frontend';
 
 /** A call to make, as it is handed to the outbox. */
-export interface Command<Kind extends EndpointName = EndpointName> {
-  kind: Kind;
-  payload: (EndpointName extends Kind ? { id?: string } : Args<Kind>) & { clientId: string };
+export interface Command {
+  kind: EndpointName;
+  /** The call's body, with the path's `id`. */
+  payload: { id?: string; clientId: string; at?: string };
   /** The site or the vehicle, for people to know the item by. */
   subject: string;
   routeId: string | null;
@@ -12,7 +13,9 @@ export interface Command<Kind extends EndpointName = EndpointName> {
   stopId?: string;
 }
 
-export interface OutboxItem<Kind extends EndpointName = EndpointName> extends Command<Kind> {
+export type CommandOf<Kind extends EndpointName> = Command & { kind: Kind; payload: Args<Kind> };
+
+export interface OutboxItem extends Command {
   /** The payload's clientId. A photo's file has this name too. */
   id: string;
   /** Its place in the order of sending. */
@@ -26,10 +29,8 @@ export interface OutboxItem<Kind extends EndpointName = EndpointName> extends Co
   shared?: boolean;
 }
 
-export const isKind = <Kind extends EndpointName>(
-  item: OutboxItem,
-  kind: Kind,
-): item is OutboxItem & OutboxItem<Kind> => item.kind === kind;
+export const isKind = <Kind extends EndpointName>(item: OutboxItem, kind: Kind): item is OutboxItem & CommandOf<Kind> =>
+  item.kind === kind;
 
 export const isUnsent = (item: OutboxItem): boolean => item.state !== 'sent';
 

@@ -23,14 +23,14 @@ function deliveryOf(items: OutboxItem[]): Delivery {
   return items.some((item) => item.state === 'waiting') ? 'waiting' : 'sent';
 }
 
-const timeOf = ({ payload, queuedAt }: OutboxItem<'startRoute'>) => payload.at ?? queuedAt;
+const timeOf = ({ payload, queuedAt }: OutboxItem) => payload.at ?? queuedAt;
 
 function signaturesIn(item: OutboxItem): ShownSignature[] {
   if (isKind(item, 'collectStop'))
     return [{ signedAt: timeOf(item), ...item.payload.signature, id: item.id, role: 'generator' }];
   if (!isKind(item, 'sign')) return [];
   const { signerName, svgPath } = item.payload;
-  return [{ id: item.id, role: 'transporter', signerName, svgPath, signedAt: item.payload.at ?? item.queuedAt }];
+  return [{ id: item.id, role: 'transporter', signerName, svgPath, signedAt: timeOf(item) }];
 }
 
 function withItem(stop: CachedStop, item: OutboxItem): CachedStop {
