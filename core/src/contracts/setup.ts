@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { ROLES, type Resource, type Role } from '../vocabulary';
+import { fieldErrors, type FieldHolder, type Profile } from '../regulations';
+import { ROLES, type FieldOwner, type Resource, type Role } from '../vocabulary';
 import * as c from './common';
 import { endpoint } from './endpoint';
 
@@ -135,6 +136,16 @@ export const user = z
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof user>;
+
+/** What the regulation profile finds wrongly formed, by the value's path in the record, as a form names its inputs. */
+export function profileErrors(rules: Profile, owner: FieldOwner, record: FieldHolder): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(fieldErrors(rules, owner, record)).map(([key, message]) => [
+      Object.hasOwn(record, key) ? key : `fields.${key}`,
+      message,
+    ]),
+  );
+}
 
 const listQuery = c.pageQuery.extend({ q: c.text(100).optional(), archived: c.flag.optional() });
 

@@ -1,1 +1,11 @@
-export {};
+export * from './checklist';
+export * from './importing';
+export type { InputGroup, SetupInput } from './inputs';
+export * from './invite';
+export * from './item';
+export type { ListDescription, SetupItem, SetupListName } from './lists';
+export * from './organization';
+export { useOwnFields, useRequirements } from './ownFields';
+export { usePositionPicker, type Locate } from './position';
+export type { RecordForm } from './recordForm';
+export { useSetupLists, useSetupName, useSetupRow } from './rows';

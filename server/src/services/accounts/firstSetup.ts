@@ -1,4 +1,4 @@
-import type { Organization, Tokens, User } from '@waste/core';
+import { profileErrors, rulesFor, type Organization, type Tokens, type User } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import type { Call, Context } from '../../context';
 import { refuseErrors } from '../../errors';
@@ -6,7 +6,6 @@ import { insertLinks } from '../../models/links';
 import { deleteUnusedOrganization, insertOrganization } from '../../models/organizations';
 import { insertSetupRecords } from '../../models/setup';
 import { hasAnyUser, updateAccount } from '../../models/users';
-import { profileErrors } from '../setup/checks';
 import { recordSetupChanges } from '../setupChanges';
 import { write } from '../write';
 import { checkLink, linkUrl, newLink, spendLink } from './links';
@@ -38,7 +37,7 @@ export async function firstSetup({ context, name, body }: Call<'firstSetup'>): P
     fields: {},
     ...stored,
   };
-  refuseErrors(profileErrors(organization, 'organization', organization), 'organization.');
+  refuseErrors(profileErrors(rulesFor(organization), 'organization', organization), 'organization.');
 
   const { password, ...person } = body.admin;
   const passwordHash = await hashPassword(password);

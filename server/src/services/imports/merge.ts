@@ -1,7 +1,7 @@
-import { phrase, type ImportAction } from '@waste/core';
+import { phrase, profileErrors, rulesFor, type ImportAction } from '@waste/core';
 import type * as z from 'zod';
 import { findAllSetupRecords, insertSetupRecords, saveSetupRecord, type SetupRecords } from '../../models/setup';
-import { profileErrors, type Errors } from '../setup/checks';
+import { type Errors } from '../setup/checks';
 import type { Description } from '../setup/description';
 import { changesTo } from '../setup/edits';
 import { newRecord } from '../setup/records';
@@ -66,7 +66,7 @@ export async function startMerge<List extends Imported>(
       return void row.fault(clash === 'fields' ? rules.namedBy : (rules.paths?.[clash] ?? clash), words);
     }
     const errors = {
-      ...(description.owner && profileErrors(scope.org, description.owner, item)),
+      ...(description.owner && profileErrors(rulesFor(scope.org), description.owner, item)),
       ...rules.errors?.(item),
     };
     const changed = Object.keys(changes).length > 0;

@@ -1,20 +1,10 @@
-import { fieldErrors, phrase, rulesFor, type FieldHolder, type FieldOwner, type RegulatorySettings } from '@waste/core';
+import { phrase } from '@waste/core';
 import { wrongState } from '../../errors';
 import { findSetupRecord, type SetupList } from '../../models/setup';
 import { findOpenBatches, findOpenRoutes } from '../../models/setupUse';
 import type { Tx } from '../write';
 
 export type Errors = Record<string, string>;
-
-/** What the regulation profile finds wrongly formed, by the value's path in the record. */
-export function profileErrors(settings: RegulatorySettings, owner: FieldOwner, record: FieldHolder): Errors {
-  return Object.fromEntries(
-    Object.entries(fieldErrors(rulesFor(settings), owner, record)).map(([key, message]) => [
-      Object.hasOwn(record, key) ? key : `fields.${key}`,
-      message,
-    ]),
-  );
-}
 
 /** 0,0 is what a blank or a failed reading turns into, and it lies in the ocean. */
 export function positionErrors({ lat, lng }: { lat: number | null; lng: number | null }, field = 'lat'): Errors {

@@ -1,4 +1,4 @@
-import { findProfile, phrase, rulesFor, setupLists, type Organization } from '@waste/core';
+import { findProfile, phrase, profileErrors, rulesFor, setupLists, type Organization } from '@waste/core';
 import sharp from 'sharp';
 import type { Call, Reply } from '../../context';
 import { found, invalid, refuseErrors, wrongState } from '../../errors';
@@ -6,7 +6,7 @@ import { findOrganization, saveOrganization } from '../../models/organizations';
 import { findOpenManifests } from '../../models/setupUse';
 import { recordSetupChanges } from '../setupChanges';
 import { announce, write, type Tx } from '../write';
-import { positionErrors, profileErrors, refuseOpenRoutes, type Errors } from './checks';
+import { positionErrors, refuseOpenRoutes, type Errors } from './checks';
 import { changesTo, checkVersion } from './edits';
 
 export function getOrganization({ context, caller }: Call<'getOrganization'>): Reply<'getOrganization'> {
@@ -79,7 +79,7 @@ export function updateOrganization(call: Call<'updateOrganization'>): Reply<'upd
     if (changes.regulatoryProfile) await refuseOpenWork(tx);
     refuseErrors({
       ...settingErrors(after),
-      ...profileErrors(after, 'organization', after),
+      ...profileErrors(rulesFor(after), 'organization', after),
       ...positionErrors({ lat, lng }, 'depotLat'),
       ...((lat === null) !== (lng === null) && { depotLat: 'Give both latitude and longitude, or neither' }),
     });

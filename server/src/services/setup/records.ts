@@ -1,4 +1,4 @@
-import type { Page } from '@waste/core';
+import { profileErrors, rulesFor, type Page } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import type { Caller, Context } from '../../context';
 import { found, refuseErrors, wrongState } from '../../errors';
@@ -14,7 +14,6 @@ import {
 } from '../../models/setup';
 import { recordSetupChanges } from '../setupChanges';
 import { announce, write, type Tx, type WriteCall } from '../write';
-import { profileErrors } from './checks';
 import type { Description } from './description';
 import { changesTo, checkVersion, mergeFields } from './edits';
 
@@ -46,7 +45,7 @@ export function setupCalls<List extends SetupList>(description: Description<List
   async function save(tx: Tx, given: Item, before: Item | undefined, checkProfile: boolean): Promise<Item> {
     const item = description.complete?.(tx, given, before) ?? given;
     refuseErrors({
-      ...(owner && checkProfile && 'fields' in item && profileErrors(tx.org, owner, item)),
+      ...(owner && checkProfile && 'fields' in item && profileErrors(rulesFor(tx.org), owner, item)),
       ...(await description.check?.(tx, item, before)),
     });
     if (item.archived && !before?.archived) await description.refuseOpenWork(tx, item);

@@ -1,4 +1,13 @@
 import type { RouteObject } from 'react-router';
+import { page } from '../../layout/page';
 
-/** Each is made by `page` of layout/page. */
-export const setupRoutes: RouteObject[] = [];
+const admin = ['admin'] as const;
+
+export const setupRoutes: RouteObject[] = [
+  page('/settings', admin, () => import('./Overview')),
+  page('/settings/organization', admin, () => import('./OrganizationPage')),
+  page('/settings/:list', admin, () => import('./ListPage')),
+  page('/settings/:list/import', admin, () => import('./ImportPage')),
+  page('/settings/:list/new', admin, () => import('./ItemPage')),
+  page('/settings/:list/:id', admin, () => import('./ItemPage')),
+];

@@ -1,0 +1,127 @@
+import {
+  fieldsOf,
+  fieldValue,
+  quantityForEditing,
+  readQuantity,
+  type FieldOwner,
+  type FieldRule,
+  type Option,
+  type Profile,
+  type Unit,
+} from '@waste/core';
+import type { TFunction } from 'i18next';
+import { get, set, type FieldValues } from 'react-hook-form';
+import type { ChoiceList } from '../tracking';
+import { positionText, readPosition } from './position';
+
+interface Labelled {
+  /** Its path in the record, and so in the server's errors. */
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+/** One input of a Setup form. Each front end has one component that draws any of them. */
+export type SetupInput = Labelled &
+  (
+    | { kind: 'text'; keyboard?: 'email' | 'phone' | 'code'; multiline?: boolean }
+    | { kind: 'quantity'; unit?: Unit; optional?: boolean }
+    | { kind: 'position'; lngName: string; optional?: boolean }
+    | { kind: 'select'; options: Option[] }
+    | { kind: 'record' | 'records'; list: ChoiceList }
+    | { kind: 'rule'; rule: FieldRule }
+    | { kind: 'days' | 'date' | 'switch' | 'timeZone' | 'ownFields' | 'requirements' }
+  );
+
+export interface InputGroup {
+  title: string;
+  intro?: string;
+  inputs: SetupInput[];
+}
+
+function requirementHint({ requiredFrom, onlyFor }: FieldRule, t: TFunction): string | undefined {
+  if (!requiredFrom) return undefined;
+  if (onlyFor === 'hazardous') return t('Needed for hazardous waste');
+  if (onlyFor === 'nonHazardous') return t('Needed for waste that is not hazardous');
+  return requiredFrom === 'plan' ? t('Needed before a route can be planned') : t('Needed on manifests');
+}
+
+function isAsked(rule: FieldRule, values: FieldValues): boolean {
+  if (fieldValue(values, rule.key) !== '') return true;
+  if (rule.onlyIf) return fieldValue(values, rule.onlyIf) === 'yes';
+  return rule.owner !== 'wasteType' || !rule.onlyFor || (rule.onlyFor === 'hazardous') === values.hazardous;
+}
+
+/** Gives a form's own inputs the profile's words for them, and lists the fields that the profile adds. */
+export function underProfile(own: SetupInput[], owner: FieldOwner, rules: Profile, values: FieldValues, t: TFunction) {
+  const fields = fieldsOf(rules, owner);
+  const worded = (rule: FieldRule) => ({
+    label: t(rule.label),
+    hint: [rule.hint && t(rule.hint), requirementHint(rule, t)].filter(Boolean).join(' · ') || undefined,
+  });
+  return {
+    own: own.map((input): SetupInput => {
+      const rule = fields.find(({ key }) => key === input.name);
+      return rule ? { ...input, ...worded(rule) } : input;
+    }),
+    added: fields
+      .filter((rule) => !own.some(({ name }) => name === rule.key) && isAsked(rule, values))
+      .map((rule): SetupInput => ({ kind: 'rule', name: `fields.${rule.key}`, rule, ...worded(rule) })),
+  };
+}
+
+function shown(input: SetupInput, record: object): unknown {
+  const value = get(record, input.name);
+  switch (input.kind) {
+    case 'quantity':
+      return typeof value === 'string' ? quantityForEditing(value) : '';
+    case 'position':
+      return typeof value === 'number' ? positionText({ lat: value, lng: get(record, input.lngName) }) : '';
+    case 'switch':
+      return value ?? false;
+    case 'records':
+    case 'ownFields':
+    case 'requirements':
+      return value ?? [];
+    default:
+      return String(value ?? '');
+  }
+}
+
+/** A record as its form holds it. */
+export function toValues(inputs: SetupInput[], record: object): FieldValues {
+  const values: FieldValues = { fields: { ...get(record, 'fields') } };
+  for (const input of inputs) set(values, input.name, shown(input, record));
+  return values;
+}
+
+/** What a form holds, as the API takes it, and the inputs that could not be read. */
+export function fromValues(inputs: SetupInput[], values: FieldValues) {
+  const body: FieldValues = { fields: {} };
+  const errors: Record<string, string> = {};
+  // A field that the form has put away, since it was emptied, must still be sent as empty.
+  for (const [key, value] of Object.entries(values.fields ?? {})) body.fields[key] = value ?? '';
+
+  for (const input of inputs) {
+    const { name } = input;
+    const value = get(values, name) ?? '';
+    const text = String(value).trim();
+    const blank = text === '';
+    if (input.kind === 'position') {
+      const point = readPosition(text);
+      if (!point && !(blank && input.optional)) errors[name] = 'Enter latitude and longitude, such as 53.7997, -1.5492';
+      Object.assign(body, { [name]: point?.lat ?? null, [input.lngName]: point?.lng ?? null });
+    } else if (input.kind === 'quantity') {
+      const reading = readQuantity(text);
+      if (reading.kind !== 'value' && !(blank && input.optional)) errors[name] = reading.message;
+      body[name] = reading.kind === 'value' ? reading.value : null;
+    } else if (input.kind === 'days') {
+      if (!blank && !/^[1-9]\d{0,2}$/.test(text)) errors[name] = 'Enter a number of days, from 1 to 999';
+      if (!blank) set(body, name, Number(text));
+    } else {
+      if (input.kind === 'record' && blank) errors[name] = 'Choose one from the list';
+      set(body, name, input.kind === 'date' && blank ? null : value);
+    }
+  }
+  return { body, errors };
+}

@@ -1,0 +1,260 @@
+import {
+  facilityInput,
+  generatorInput,
+  ROLE_LABELS,
+  ROLES,
+  siteInput,
+  UNIT_LABELS,
+  UNITS,
+  userInput,
+  vehicleInput,
+  wasteTypeInput,
+  type FieldOwner,
+  type Tone,
+} from '@waste/core';
+import type { TFunction } from 'i18next';
+import type { FieldValues } from 'react-hook-form';
+import type * as z from 'zod';
+import type { ItemOf } from '../api';
+import type { Format } from '../format';
+import type { ChoiceList } from '../tracking';
+import type { SetupInput } from './inputs';
+
+export type SetupListName = ChoiceList;
+export type SetupItem<List extends SetupListName = SetupListName> = ItemOf<`${List}.list`>;
+
+export interface SetupRow {
+  title: string;
+  detail: string;
+  facts: string;
+  /** The record of another list that it belongs to. */
+  parent?: { list: SetupListName; id: string };
+  tags?: { label: string; tone: Tone }[];
+}
+
+/** All that sets one Setup list apart from the others, on the website and on the phone. */
+export interface ListDescription<List extends SetupListName = SetupListName> {
+  list: List;
+  /** Its part of the website's address. */
+  slug: string;
+  icon: 'briefcase' | 'map-pin' | 'trash-2' | 'truck' | 'home' | 'users';
+  title: string;
+  about: string;
+  addLabel: string;
+  emptyTitle: string;
+  /** Over `title` and `facts` in a table. */
+  headings: [string, string];
+  owner?: FieldOwner;
+  schema: z.ZodType<object>;
+  initial?: FieldValues;
+  inputs(values: FieldValues): SetupInput[];
+  row(item: SetupItem<List>): SetupRow;
+}
+
+const joined = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+
+export function describeLists(t: TFunction, format: Format): { [List in SetupListName]: ListDescription<List> } {
+  const name: SetupInput = { kind: 'text', name: 'name', label: t('Name') };
+  const address: SetupInput = { kind: 'text', name: 'address', label: t('Address') };
+  const position: SetupInput = { kind: 'position', name: 'lat', lngName: 'lng', label: t('Coordinates') };
+  const generator: SetupInput = { kind: 'record', name: 'generatorId', list: 'generators', label: t('Generator') };
+  const facility: SetupInput = { kind: 'record', name: 'facilityId', list: 'facilities', label: t('Facility') };
+  const code = (name: string, label: string): SetupInput => ({ kind: 'text', keyboard: 'code', name, label });
+
+  return {
+    generators: {
+      list: 'generators',
+      slug: 'generators',
+      icon: 'briefcase',
+      title: t('Generators'),
+      about: t('The companies whose waste you collect'),
+      addLabel: t('Add generator'),
+      emptyTitle: t('No generators yet'),
+      headings: [t('Generator'), t('Registration number')],
+      owner: 'generator',
+      schema: generatorInput,
+      inputs: () => [
+        { kind: 'text', name: 'legalName', label: t('Legal name') },
+        code('taxId', t('Tax ID')),
+        code('registrationNo', t('Registration number')),
+      ],
+      row: (item) => ({ title: item.legalName, detail: item.taxId, facts: item.registrationNo }),
+    },
+    sites: {
+      list: 'sites',
+      slug: 'sites',
+      icon: 'map-pin',
+      title: t('Sites'),
+      about: t('The places where drivers collect'),
+      addLabel: t('Add site'),
+      emptyTitle: t('No sites yet'),
+      headings: [t('Site'), t('Generator')],
+      owner: 'site',
+      schema: siteInput,
+      inputs: () => [
+        generator,
+        name,
+        address,
+        { ...position, hint: t('Paste them from a map. A driver more than 300 m away must give a reason.') },
+        { kind: 'text', name: 'contactName', label: t('Contact name') },
+        { kind: 'text', name: 'contactPhone', label: t('Contact phone'), keyboard: 'phone' },
+        { kind: 'text', name: 'openingHours', label: t('Opening hours') },
+        {
+          kind: 'text',
+          name: 'accessNotes',
+          label: t('Access notes'),
+          hint: t('The driver sees these'),
+          multiline: true,
+        },
+      ],
+      row: (item) => ({
+        title: item.name,
+        detail: item.address,
+        facts: '',
+        parent: { list: 'generators', id: item.generatorId },
+      }),
+    },
+    wasteTypes: {
+      list: 'wasteTypes',
+      slug: 'waste-types',
+      icon: 'trash-2',
+      title: t('Waste types'),
+      about: t('What you collect, with its code and unit'),
+      addLabel: t('Add waste type'),
+      emptyTitle: t('No waste types yet'),
+      headings: [t('Waste type'), t('Unit')],
+      owner: 'wasteType',
+      schema: wasteTypeInput,
+      initial: { defaultUnit: 'kg' },
+      inputs: () => [
+        name,
+        code('code', t('Waste code')),
+        { kind: 'switch', name: 'hazardous', label: t('Hazardous') },
+        {
+          kind: 'select',
+          name: 'defaultUnit',
+          label: t('Default unit'),
+          options: UNITS.map((value) => ({ value, label: UNIT_LABELS[value] })),
+        },
+        {
+          kind: 'quantity',
+          name: 'densityKgPerM3',
+          label: t('Density (kg/m³)'),
+          hint: t('Optional. It turns litres and cubic metres into kilograms.'),
+          optional: true,
+        },
+      ],
+      row: (item) => ({
+        title: item.name,
+        detail: item.code,
+        facts: joined(
+          UNIT_LABELS[item.defaultUnit],
+          item.densityKgPerM3 && `${format.number(item.densityKgPerM3)} kg/m³`,
+        ),
+        tags: item.hazardous ? [{ label: t('Hazardous'), tone: 'refused' }] : [],
+      }),
+    },
+    vehicles: {
+      list: 'vehicles',
+      slug: 'vehicles',
+      icon: 'truck',
+      title: t('Vehicles'),
+      about: t('Your trucks, with capacity and permit'),
+      addLabel: t('Add vehicle'),
+      emptyTitle: t('No vehicles yet'),
+      headings: [t('Vehicle'), t('Permit')],
+      owner: 'vehicle',
+      schema: vehicleInput,
+      inputs: () => [
+        code('plate', t('Plate')),
+        { kind: 'quantity', name: 'capacityKg', label: t('Capacity'), unit: 'kg' },
+        code('permitNo', t('Permit number')),
+        {
+          kind: 'date',
+          name: 'permitExpiry',
+          label: t('Permit expiry'),
+          hint: t('Optional. After this day the permit counts as missing.'),
+        },
+      ],
+      row: (item) => ({
+        title: item.plate,
+        detail: format.quantity(item.capacityKg, 'kg'),
+        facts: joined(
+          item.permitNo,
+          item.permitExpiry && t('until {{date}}', { date: format.date(item.permitExpiry) }),
+        ),
+      }),
+    },
+    facilities: {
+      list: 'facilities',
+      slug: 'facilities',
+      icon: 'home',
+      title: t('Facilities'),
+      about: t('Where loads go for treatment'),
+      addLabel: t('Add facility'),
+      emptyTitle: t('No facilities yet'),
+      headings: [t('Facility'), t('Licence number')],
+      owner: 'facility',
+      schema: facilityInput,
+      inputs: () => [
+        name,
+        code('licenseNo', t('Licence number')),
+        address,
+        { ...position, hint: t('Paste them from a map, such as 53.7997, -1.5492') },
+        {
+          kind: 'records',
+          name: 'acceptedWasteTypeIds',
+          list: 'wasteTypes',
+          label: t('Accepted waste types'),
+          hint: t('With none chosen, it accepts every type'),
+        },
+      ],
+      row: (item) => ({ title: item.name, detail: item.address, facts: item.licenseNo }),
+    },
+    users: {
+      list: 'users',
+      slug: 'users',
+      icon: 'users',
+      title: t('Users'),
+      about: t('Drivers, operators, customers and admins'),
+      addLabel: t('Invite user'),
+      emptyTitle: t('No users yet'),
+      headings: [t('User'), t('Role')],
+      schema: userInput,
+      initial: { role: 'driver' },
+      inputs: ({ role }) => [
+        name,
+        {
+          kind: 'text',
+          name: 'email',
+          label: t('E-mail'),
+          keyboard: 'email',
+          hint: t('An invite goes to this address. Changing it signs them out and invites them again.'),
+        },
+        { kind: 'text', name: 'phone', label: t('Phone'), keyboard: 'phone' },
+        {
+          kind: 'select',
+          name: 'role',
+          label: t('Role'),
+          options: ROLES.map((value) => ({ value, label: t(ROLE_LABELS[value]) })),
+        },
+        ...(role === 'generator' ? [generator] : role === 'disposal' ? [facility] : []),
+      ],
+      row: ({ name, email, role, generatorId, facilityId, active, invited }) => ({
+        title: name,
+        detail: email,
+        facts: t(ROLE_LABELS[role]),
+        parent: generatorId
+          ? { list: 'generators', id: generatorId }
+          : facilityId
+            ? { list: 'facilities', id: facilityId }
+            : undefined,
+        tags: !active
+          ? [{ label: t('Deactivated'), tone: 'neutral' }]
+          : invited
+            ? [{ label: t('Invited'), tone: 'underWay' }]
+            : [],
+      }),
+    },
+  };
+}

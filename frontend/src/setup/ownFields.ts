@@ -1,0 +1,96 @@
+import { findProfile, STAGES, type FieldOwner, type FieldRule, type RegulatorySettings, type Stage } from '@waste/core';
+import type { TFunction } from 'i18next';
+import { useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useHttp } from '../api';
+
+type Requirement = RegulatorySettings['requiredFields'][number];
+
+const ownerLabels = (t: TFunction): Record<FieldOwner, string> => ({
+  organization: t('Organisation'),
+  generator: t('Generator'),
+  site: t('Site'),
+  wasteType: t('Waste type'),
+  vehicle: t('Vehicle'),
+  facility: t('Facility'),
+  line: t('Manifest line'),
+  manifest: t('Manifest'),
+});
+
+const idOf = ({ owner, key }: { owner: string; key: string }) => `${owner}.${key}`;
+
+const knownFields = ({ regulatoryProfile, customFields }: FieldValues): FieldRule[] => [
+  ...findProfile(regulatoryProfile).fields,
+  ...customFields,
+];
+
+/** A requirement goes with its field, when that is removed or the profile changes. */
+export function stillKnown(settings: FieldValues): Requirement[] {
+  const known = new Set(knownFields(settings).map(idOf));
+  return settings.requiredFields.filter((requirement: Requirement) => known.has(idOf(requirement)));
+}
+
+/** The rows of the organisation's own fields. */
+export function useOwnFields(control: Control) {
+  const { t } = useTranslation();
+  const http = useHttp();
+  const { fields, append, remove } = useFieldArray({ control, name: 'customFields' });
+  const labels = ownerLabels(t);
+  return {
+    rows: fields.map(({ id }, i) => ({
+      id,
+      labelName: `customFields.${i}.label`,
+      ownerName: `customFields.${i}.owner`,
+      remove: () => remove(i),
+    })),
+    owners: (['site', 'wasteType', 'manifest'] as const).map((value) => ({ value, label: labels[value] })),
+    // Values are stored by the key, so it does not follow the label, which can be changed.
+    add: () => append({ label: '', owner: 'site', key: `own${http.newId().slice(-8)}` }),
+  };
+}
+
+/** A field cannot be required before anyone has had the chance to enter it. */
+function stagesOf({ owner, enteredBy }: FieldRule): readonly Stage[] {
+  if (owner === 'line') return enteredBy === 'disposal' ? ['close'] : ['issue'];
+  return owner === 'manifest' ? STAGES : ['plan'];
+}
+
+/** The rows of the further required fields, and the fields that could join them. */
+export function useRequirements(control: Control) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control, name: 'requiredFields' });
+  const settings = useWatch({ control });
+  const required: Requirement[] = settings.requiredFields;
+  const rules = knownFields(settings).filter((rule) => rule.label);
+  const labels = ownerLabels(t);
+  const labelOf = (rule: FieldRule) => `${labels[rule.owner]}: ${t(rule.label)}`;
+  const stageLabels: Record<Stage, string> = {
+    plan: t('Before planning'),
+    issue: t('Before issuing'),
+    close: t('Before closing'),
+  };
+
+  return {
+    rows: fields.flatMap(({ id }, i) => {
+      const requirement = required[i];
+      const rule = requirement && rules.find((known) => idOf(known) === idOf(requirement));
+      if (!rule) return [];
+      const stages = [...new Set([...stagesOf(rule), requirement.from])].map((value) => ({
+        value,
+        label: stageLabels[value],
+      }));
+      return { id, label: labelOf(rule), stageName: `requiredFields.${i}.from`, stages, remove: () => remove(i) };
+    }),
+    candidates: rules
+      .filter((rule) => (!rule.requiredFrom || rule.onlyFor) && !required.some((one) => idOf(one) === idOf(rule)))
+      .map((rule) => ({ value: idOf(rule), label: labelOf(rule) })),
+    add(id: string) {
+      const rule = rules.find((known) => idOf(known) === id);
+      if (rule)
+        append(
+          { owner: rule.owner, key: rule.key, from: rule.requiredFrom ?? stagesOf(rule).at(-1) },
+          { shouldFocus: false },
+        );
+    },
+  };
+}

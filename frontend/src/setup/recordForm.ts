@@ -1,0 +1,80 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { useState } from 'react';
+import { useForm, useWatch, type FieldValues } from 'react-hook-form';
+import type * as z from 'zod';
+import type { Failure, Outcome } from '../api';
+import { submitting } from '../auth/submitting';
+import { fromValues, toValues, type InputGroup } from './inputs';
+
+interface Options<Stored> {
+  /** The newest known state of the record. Undefined for a new one. */
+  record: Stored | undefined;
+  initial?: FieldValues;
+  groups(values: FieldValues): InputGroup[];
+  schema: z.ZodType<object>;
+  /** The errors of the regulation profile, by path. */
+  errors(body: FieldValues): Record<string, string>;
+  save(body: FieldValues): Promise<Outcome<Stored>>;
+  failure: Failure | undefined;
+  refetch(): unknown;
+}
+
+/** The form of a Setup record or of the organisation. */
+export function useRecordForm<Stored extends { version: number }>(options: Options<Stored>) {
+  const { record, initial = {}, groups, schema, failure } = options;
+  const inputsFor = (values: FieldValues) => groups(values).flatMap((group) => group.inputs);
+  const valuesOf = (source: object) => toValues(inputsFor(source), source);
+  /** The version that the typing started from. */
+  const [base, setBase] = useState(record);
+
+  const form = useForm<FieldValues>({
+    values: valuesOf(base ?? initial),
+    resetOptions: { keepDirtyValues: true },
+    resolver(values, _context, resolving) {
+      const { body, errors: unread } = fromValues(inputsFor(values), values);
+      const issues = schema.safeParse(body).error?.issues ?? [];
+      const broken = Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]).reverse());
+      const errors = Object.entries<string>({ ...options.errors(body), ...broken, ...unread });
+      if (errors.length === 0) return { values: body, errors: {} };
+      const flat = Object.fromEntries(errors.map(([name, message]) => [name, { type: 'invalid', message }]));
+      return { values: {}, errors: toNestErrors(flat, resolving) };
+    },
+  });
+  // Reading `dirtyFields` makes the form track them, which keeping the typed values needs.
+  const { isDirty, dirtyFields: _tracked } = form.formState;
+  const values = useWatch({ control: form.control });
+
+  // A newer version is taken in unless it would pass unseen under what is being typed. Then the save is refused once.
+  if (record && base && record.version > base.version) {
+    const looksTheSame = JSON.stringify(valuesOf(record)) === JSON.stringify(valuesOf(base));
+    if (!isDirty || looksTheSame || failure?.code === 'version_conflict') setBase(record);
+  }
+
+  const shown = groups(values).filter((group) => group.inputs.length > 0);
+  const isOnForm = (path: string) => inputsFor(values).some(({ name }) => name === path);
+  const submit = submitting(form, async (body) => {
+    const outcome = await options.save({ ...body, version: base?.version });
+    if (outcome.status === 'failed') {
+      for (const [path, message] of Object.entries(outcome.failure.fields ?? {}).filter(([path]) => isOnForm(path)))
+        form.setError(path, { type: 'server', message }, { shouldFocus: true });
+      if (outcome.failure.code === 'version_conflict') options.refetch();
+    } else {
+      form.reset(outcome.status === 'saved' ? valuesOf(outcome.data) : form.getValues(), { keepDirtyValues: false });
+      if (outcome.status === 'saved') setBase(outcome.data);
+    }
+    return outcome;
+  });
+
+  return {
+    control: form.control,
+    groups: shown,
+    submit,
+    isDirty,
+    isSaving: form.formState.isSubmitting,
+    hasErrors: Object.keys(form.formState.errors).length > 0,
+    /** A refusal that no input shows. */
+    failure: Object.keys(failure?.fields ?? {}).some(isOnForm) ? undefined : failure,
+  };
+}
+
+export type RecordForm = Omit<ReturnType<typeof useRecordForm>, 'submit'>;

@@ -1,0 +1,64 @@
+import { Box, Button, IconButton, TextField as Input } from '@mui/material';
+import { useOwnFields, useRequirements } from '@waste/frontend';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FiPlus, FiX } from 'react-icons/fi';
+import { SelectField, TextField } from '../../components/fields';
+
+function RemovableRow({ label, onRemove, children }: { label: string; onRemove: () => void; children: ReactNode }) {
+  return (
+    <Box sx={{ display: 'flex', alignItems: 'flex-start', gap: 1.5 }}>
+      {children}
+      <IconButton aria-label={label} onClick={onRemove} sx={{ mt: 3.25 }}>
+        <FiX size={20} />
+      </IconButton>
+    </Box>
+  );
+}
+
+export function OwnFields({ control }: { control: Control }) {
+  const { t } = useTranslation();
+  const { rows, owners, add } = useOwnFields(control);
+  return (
+    <>
+      {rows.map(({ id, labelName, ownerName, remove }) => (
+        <RemovableRow key={id} label={t('Remove this field')} onRemove={remove}>
+          <TextField control={control} name={labelName} label={t('Field name')} />
+          <SelectField control={control} name={ownerName} label={t('Kept on')} options={owners} />
+        </RemovableRow>
+      ))}
+      <Button variant="outlined" startIcon={<FiPlus />} onClick={add} sx={{ justifySelf: 'start' }}>
+        {t('Add a field')}
+      </Button>
+    </>
+  );
+}
+
+export function Requirements({ control }: { control: Control }) {
+  const { t } = useTranslation();
+  const { rows, candidates, add } = useRequirements(control);
+  return (
+    <>
+      {rows.map(({ id, label, stageName, stages, remove }) => (
+        <RemovableRow key={id} label={t('Remove {{name}}', { name: label })} onRemove={remove}>
+          <SelectField control={control} name={stageName} label={label} options={stages} />
+        </RemovableRow>
+      ))}
+      <Input
+        select
+        label={t('Require a field')}
+        value=""
+        onChange={(event) => add(event.target.value)}
+        slotProps={{ select: { native: true } }}
+      >
+        <option value="">{t('Choose')}</option>
+        {candidates.map(({ value, label }) => (
+          <option key={value} value={value}>
+            {label}
+          </option>
+        ))}
+      </Input>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { Box, Button } from '@mui/material';
+import { useSetupLists } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { NavLink } from 'react-router';
+import { colors } from '../../styles/theme';
+
+export function SetupTabs() {
+  const { t } = useTranslation();
+  const tabs = [
+    ...Object.values(useSetupLists()).map(({ slug, title }) => ({ to: `/settings/${slug}`, label: title })),
+    { to: '/settings/organization', label: t('Organisation') },
+  ];
+  return (
+    <Box component="nav" aria-label={t('Setup')} sx={{ display: 'flex', flexWrap: 'wrap', gap: 0.5 }}>
+      {tabs.map(({ to, label }) => (
+        <Button
+          key={to}
+          component={NavLink}
+          to={to}
+          end
+          color="secondary"
+          sx={{ px: 1.5, '&.active': { bgcolor: colors.tones.done.tint, color: colors.tones.done.text } }}
+        >
+          {label}
+        </Button>
+      ))}
+    </Box>
+  );
+}
