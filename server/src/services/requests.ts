@@ -7,6 +7,7 @@ import { pageOfRequests, readRequest } from '../models/pickups';
 import { deleteRows, findRow, findRows, getRow, insertRows, saveChanges } from '../models/rows';
 import { findInScope } from '../models/scope';
 import { createBatch, recordEvents } from './batches/settle';
+import { adjustTotals } from './dashboard/totals';
 import { notify } from './notify';
 import { withdrawPendingStop } from './routes/stops';
 import { announce, write, type Tx } from './write';
@@ -117,6 +118,7 @@ export const cancelRequest = (call: Call<'cancelRequest'>): Reply<'cancelRequest
 async function erase(tx: Tx, request: RequestRow): Promise<void> {
   for (const event of await findRows(tx.db, 'events', { batchId: request.batchId }))
     tx.facts.push(['events', event.id, null]);
+  await adjustTotals(tx, [{ before: await getRow(tx.db, 'batches', request.batchId), after: null }]);
   await deleteRows(tx.db, 'events', { batchId: request.batchId });
   await deleteRows(tx.db, 'batches', { id: request.batchId });
   await deleteRows(tx.db, 'requests', { id: request.id });

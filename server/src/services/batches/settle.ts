@@ -4,7 +4,8 @@ import { bit, fromJson, toJson } from '../../db/tables/columns';
 import type { BatchRow, EventRow, RequestRow } from '../../db/tables/records';
 import type { Topic } from '../../gateways/live';
 import { findRows, insertRows, saveChanges, updateRows } from '../../models/rows';
-import { byId, groupBy } from '../lists';
+import { adjustTotals } from '../dashboard/totals';
+import { byId, entry, groupBy } from '../lists';
 import { addFacts, announce, type Tx } from '../write';
 import { toEventRow, type NewEvent } from './events';
 
@@ -66,6 +67,7 @@ export async function createBatch(tx: Tx, request: RequestRow, id = newId()): Pr
   };
   const batch = { ...own, ...derivedColumns({ ...request, estUnit: request.unit }, []) };
   await insertRows(tx.db, 'batches', [batch]);
+  await adjustTotals(tx, [{ before: null, after: batch }]);
   return batch;
 }
 
@@ -92,5 +94,9 @@ export async function recordEvents(tx: Tx, events: NewEvent[]): Promise<{ rows: 
     announce(tx, 'batches', after.id, [...readersOf(before), ...readersOf(after)]);
     batches.push(after);
   }
+  await adjustTotals(
+    tx,
+    batches.map((after) => ({ before: entry(touched, after.id), after })),
+  );
   return { rows, batches };
 }
