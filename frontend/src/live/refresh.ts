@@ -1,6 +1,6 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { RESOURCES, type EndpointName, type LiveMessage, type Page } from '@waste/core';
-import { api, tagsChangedBy, type Http, type StoreExtra } from '../api';
+import { api, LONG_LIST, tagsChangedBy, type Http, type StoreExtra } from '../api';
 import type { LiveEvent } from './client';
 
 export type CacheState = { [api.reducerPath]: ReturnType<typeof api.reducer> };
@@ -11,8 +11,6 @@ interface ListRequest {
   name: EndpointName;
   args: object;
 }
-
-const LONG_LIST = 'LONG_LIST';
 
 /** Re-reads the cached replies that an event outdates. */
 export const refreshFor =
@@ -58,7 +56,6 @@ const mendList =
     const fresh = new Map<number, Row[]>();
     for (const [i, page] of pages.entries())
       if (touched.has(i)) fresh.set(i, await readRange(http, request, data?.pageParams[i] ?? '', page.nextCursor));
-    if (fresh.size === 0) return;
 
     const now = select(getState());
     if (now.isLoading || [...fresh.keys()].some((i) => now.data?.pages[i] !== pages[i]))
