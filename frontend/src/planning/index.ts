@@ -1,1 +1,15 @@
+export {
+  useCalendar,
+  useOpenRequests,
+  useRequestDates,
+  type AgendaRow,
+  type Calendar,
+  type OpenRequests,
+} from './calendar';
+export { toggleStops, type PlanStop } from './draft';
+export type { FieldPlace, Findings } from './findings';
+export * from './manifestFields';
 export * from './map';
+export * from './routeView';
+export { DRIVERS, type PlanStart } from './useDraft';
+export * from './usePlanner';

@@ -1,4 +1,9 @@
 import type { RouteObject } from 'react-router';
+import { page } from '../../layout/page';
 
-/** Each is made by `page` of layout/page. */
-export const planningRoutes: RouteObject[] = [];
+export const planningRoutes: RouteObject[] = [
+  page('/plan', ['admin'], () => import('./PlanPage')),
+  page('/routes', ['admin', 'driver'], () => import('./RoutesPage')),
+  page('/routes/:id', ['admin', 'driver', 'disposal'], () => import('./RoutePage')),
+  page('/routes/:id/edit', ['admin'], () => import('./EditRoutePage')),
+];

@@ -1,0 +1,31 @@
+import type { Route } from '@waste/core';
+import { routeProgress, useFormat } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Card, IconLine, Row, StatusChip, Text } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { Meter } from './Meter';
+
+export function RouteCard({ route }: { route: Route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { text, percent, contact } = routeProgress(route, t, format);
+  return (
+    <Card onPress={() => navigation.navigate('Route', { id: route.id })}>
+      <Row between wrap>
+        <Text variant="strong">{format.date(route.date)}</Text>
+        <StatusChip status={route.status} />
+      </Row>
+      <IconLine icon="truck">
+        {route.plate} · {route.driverName}
+      </IconLine>
+      <IconLine icon="map-pin">{route.facilityName}</IconLine>
+      {!!contact && (
+        <IconLine icon="smartphone">
+          {t("Phone's last contact")}: {contact}
+        </IconLine>
+      )}
+      {route.stops.length > 0 && <Meter label={text} percent={percent} />}
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { STATUS_TONES, type RouteSheet, type SheetStop } from '@waste/core';
+import { stopQuantity, useFormat, useRouteSheet, useRouteView, useSession } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Fact, Loaded, Row, Screen, Section, StatusChip, Text, toast, useDialog } from '../../components';
+import { PinRow, useFirstRows } from '../../components/map/PinList';
+import { MapView } from '../../components/MapView';
+import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { Meter } from './Meter';
+
+function StopLine({ stop, number }: { stop: SheetStop; number: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { me } = useSession();
+  const { main, detail } = stopQuantity(stop, t, format);
+  const { manifestId } = stop;
+  const openManifest = manifestId ? () => navigation.navigate('Manifest', { id: manifestId }) : undefined;
+  const pin = { title: stop.siteName, subtitle: stop.address, label: String(number), tone: STATUS_TONES[stop.status] };
+  return (
+    <PinRow
+      pin={pin}
+      onPress={me.role === 'admin' ? () => navigation.navigate('Batch', { id: stop.batchId }) : openManifest}
+    >
+      <Text variant="caption">{stop.wasteName}</Text>
+      <Row wrap style={{ marginTop: 4 }}>
+        <StatusChip status={stop.status} />
+        <Text variant="caption">{stop.skipReason ?? `${main} · ${detail}`}</Text>
+      </Row>
+    </PinRow>
+  );
+}
+
+function RouteDetail({ route }: { route: RouteSheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dialog = useDialog();
+  const navigation = useAppNavigation();
+  const { map, progress, loads, facts, canEdit, cancellation } = useRouteView(route);
+  const { rows, more } = useFirstRows(route.stops, 10);
+
+  function cancel({ title, text, run }: NonNullable<typeof cancellation>) {
+    return dialog.confirm({
+      title,
+      message: text,
+      confirmLabel: t('Cancel route'),
+      cancelLabel: t('Keep it'),
+      danger: true,
+      async run() {
+        const outcome = await run();
+        toast.outcome(outcome, t('Route cancelled'));
+        return outcome;
+      },
+    });
+  }
+
+  return (
+    <>
+      <Card>
+        <Row between wrap>
+          <Text variant="heading">{format.date(route.date)}</Text>
+          <StatusChip status={route.status} />
+        </Row>
+        {facts.map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+      </Card>
+      {canEdit && (
+        <Button
+          icon="edit-2"
+          label={t('Edit route')}
+          onPress={() => navigation.navigate('PlanRoute', { id: route.id })}
+        />
+      )}
+      {rows.length > 0 && (
+        <>
+          <Card style={{ gap: 16 }}>
+            <Meter label={t('Progress')} {...progress} />
+            {loads.map((load) => (
+              <Meter key={load.label} {...load} />
+            ))}
+          </Card>
+          <Section title={t('Stops')}>
+            <MapView {...map} height={220} hideList />
+            <Card rows>
+              {rows.map((stop, i) => (
+                <StopLine key={stop.id} stop={stop} number={i + 1} />
+              ))}
+              {more}
+            </Card>
+          </Section>
+        </>
+      )}
+      {cancellation && <Button kind="danger" label={t('Cancel route')} onPress={() => cancel(cancellation)} />}
+    </>
+  );
+}
+
+export function RouteScreen({ route: { params } }: ScreenProps<'Route'>) {
+  const { t } = useTranslation();
+  const read = useRouteSheet(params.id);
+  return (
+    <Screen title={t('Route')} subtitle={read.data?.plate} live onRefresh={read.refetch}>
+      <Loaded read={read}>{(route) => <RouteDetail route={route} />}</Loaded>
+    </Screen>
+  );
+}

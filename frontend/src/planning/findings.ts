@@ -1,0 +1,78 @@
+import type { FieldOwner, MissingField, Phrase } from '@waste/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead, type Args, type Reply } from '../api';
+import { useFormat } from '../format';
+
+/** Where a missing field is filled in: one of Setup's lists, the organisation, or a stop of this plan. */
+export type FieldPlace =
+  | { in: 'setup'; list: 'generators' | 'sites' | 'waste-types' | 'vehicles' | 'facilities'; id: string }
+  | { in: 'organization' }
+  | { in: 'stop'; id: string };
+
+const OWNER_NAMES: Record<FieldOwner, string> = {
+  organization: 'Organisation',
+  generator: 'Generator',
+  site: 'Site',
+  wasteType: 'Waste type',
+  vehicle: 'Vehicle',
+  facility: 'Facility',
+  line: 'Manifest',
+  manifest: 'Manifest',
+};
+const LISTS = {
+  generator: 'generators',
+  site: 'sites',
+  wasteType: 'waste-types',
+  vehicle: 'vehicles',
+  facility: 'facilities',
+} as const;
+
+function placeOf({ owner, ownerId: id }: MissingField): FieldPlace {
+  if (owner === 'organization') return { in: 'organization' };
+  return owner === 'manifest' || owner === 'line' ? { in: 'stop', id } : { in: 'setup', list: LISTS[owner], id };
+}
+
+const PLAIN_DATE = /^\d{4}-\d\d-\d\d$/;
+/** More than this of one kind are counted, not listed. */
+const MOST_LISTED = 6;
+
+/** What the server's planning checks say of a plan. Null `plan` is one too incomplete to check. */
+export function useFindings(plan: Args<'checkRoute'> | null) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data, failure, refetch } = useRead('checkRoute', plan);
+  // The last answer stays up while the next is on its way, so that the page does not jump at each pick.
+  const [last, setLast] = useState<Reply<'checkRoute'>>();
+  const shown = plan && !failure ? (data ?? last) : undefined;
+  if (shown !== last) setLast(shown);
+
+  function say({ template, values }: Phrase): string {
+    const readable = Object.entries(values).map(([key, value]) => [
+      key,
+      ['from', 'to'].includes(key) && PLAIN_DATE.test(String(value)) ? format.date(String(value)) : value,
+    ]);
+    return format.phrase({ template, values: Object.fromEntries(readable) });
+  }
+  const rest = ({ length }: unknown[]) =>
+    length > MOST_LISTED ? [t('and {{number}} more', { number: length - MOST_LISTED })] : [];
+  const firstOf = (phrases: Phrase[]) => [...phrases.slice(0, MOST_LISTED).map(say), ...rest(phrases)];
+
+  const { missingFields = [], refusals = [], warnings = [] } = shown ?? {};
+  const refusedOutright = plan && failure && [409, 422].includes(failure.status) ? [format.failure(failure)] : [];
+  const blocks = [...rest(missingFields), ...firstOf(refusals), ...refusedOutright];
+  return {
+    missing: missingFields.slice(0, MOST_LISTED).map((field) => ({
+      key: `${field.ownerId} ${field.field}`,
+      problem: t('Missing: {{field}}', { field: t(field.label) }),
+      owner: `${t(OWNER_NAMES[field.owner])}: ${field.ownerName}`,
+      place: placeOf(field),
+    })),
+    /** What else stops it being saved. */
+    blocks,
+    warnings: firstOf(warnings),
+    isBlocked: missingFields.length + blocks.length > 0,
+    recheck: () => void (plan && refetch()),
+  };
+}
+export type Findings = ReturnType<typeof useFindings>;

@@ -1,0 +1,64 @@
+import { orderByDistance, routeLengthM, type RouteEnds, type Steps } from '@waste/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../format';
+import type { PlanStop } from './draft';
+
+/** Short enough that a frame can be drawn after each. */
+const SLICE_MS = 12;
+
+/** Works through the steps between frames. Returns the way to give up. */
+function runInSlices<Result>(steps: Steps<Result>, onDone: (result: Result) => void): () => void {
+  let timer = setTimeout(slice);
+  function slice() {
+    const until = Date.now() + SLICE_MS;
+    let step = steps.next();
+    while (!step.done && Date.now() < until) step = steps.next();
+    if (step.done) onDone(step.value);
+    else timer = setTimeout(slice);
+  }
+  return () => clearTimeout(timer);
+}
+
+export const toKm = (metres: number) => Math.round(metres / 100) / 10;
+const orderOf = (stops: PlanStop[]) => stops.map(({ id }) => id).join();
+
+/** Order by distance, with the length before and after, and the way back. */
+export function useOrdering(stops: PlanStop[], ends: RouteEnds, setStops: (stops: PlanStop[]) => void) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isOrdering, setOrdering] = useState(false);
+  const [last, setLast] = useState<{ before: PlanStop[]; after: string } | null>(null);
+
+  const accept = useEffectEvent((ordered: PlanStop[]) => {
+    setLast({ before: stops, after: orderOf(ordered) });
+    setStops(ordered);
+    setOrdering(false);
+  });
+  // A change of stops or ends meanwhile starts the search afresh.
+  const problem = [orderOf(stops), ends.start?.lat, ends.start?.lng, ends.end?.lat, ends.end?.lng].join();
+  const search = useEffectEvent(() => orderByDistance(stops, ends));
+  useEffect(() => {
+    if (isOrdering) return runInSlices(search(), (ordered) => accept(ordered));
+  }, [isOrdering, problem]);
+
+  const before = last?.after === orderOf(stops) ? last.before : null;
+  const kmOf = (order: PlanStop[]) => format.number(toKm(routeLengthM(order, ends)));
+  const [km, was] = [kmOf(stops), before && kmOf(before)];
+  const outcome =
+    was === km
+      ? t('{{km}} km in straight lines. No shorter order was found.', { km })
+      : t('From {{was}} km to {{km}} km in straight lines', { was, km });
+  return {
+    distance: before ? outcome : t('{{km}} km in straight lines', { km }),
+    /** Only while the stops are as ordering left them. */
+    canUndo: before !== null && orderOf(before) !== orderOf(stops),
+    canOrder: stops.length > 1,
+    isOrdering,
+    order: () => setOrdering(true),
+    undo() {
+      if (before) setStops(before);
+      setLast(null);
+    },
+  };
+}

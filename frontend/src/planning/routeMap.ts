@@ -1,0 +1,31 @@
+import { routeLine, STATUS_TONES, type Facility, type Organization, type Point, type StopStatus } from '@waste/core';
+import type { TFunction } from 'i18next';
+import type { MapPin, MapProps } from './map';
+
+export function depotOf({ depotLat: lat, depotLng: lng }: Organization): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+interface MappedStop extends Point {
+  id: string;
+  siteName: string;
+  address: string;
+  status?: StopStatus;
+}
+
+/** A route's numbered pins between its depot and its facility, and the line through them. */
+export function routeMap(
+  stops: MappedStop[],
+  depot: Point | null,
+  facility: Facility | undefined,
+  t: TFunction,
+): Required<Pick<MapProps, 'pins' | 'line'>> {
+  const pins = stops.map(({ id, lat, lng, siteName, address, status }, i): MapPin => {
+    const tone = status && STATUS_TONES[status];
+    return { id, lat, lng, title: siteName, subtitle: address, label: String(i + 1), tone };
+  });
+  if (depot) pins.push({ ...depot, id: 'depot', kind: 'depot', title: t('Depot') });
+  if (facility)
+    pins.push({ id: facility.id, lat: facility.lat, lng: facility.lng, kind: 'facility', title: facility.name });
+  return { pins, line: routeLine(stops, { start: depot, end: facility ?? null }) };
+}

@@ -1,0 +1,107 @@
+import { routeLengthM, type Route, type RouteSheet, type SheetStop } from '@waste/core';
+import type { TFunction } from 'i18next';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useList, useRead, useWrite, type Args } from '../api';
+import { useFormat, type Format } from '../format';
+import { useLiveStatus } from '../live';
+import { useSession } from '../session';
+import { toPlanStop } from './draft';
+import { collectedOf, estimateOf, capacityView } from './load';
+import { toKm } from './ordering';
+import { depotOf, routeMap } from './routeMap';
+
+const CONTACT_CHECK_MS = 60_000;
+
+const isOpen = ({ status }: Route) => status === 'planned' || status === 'in_progress';
+
+export function routeProgress(route: Route, t: TFunction, format: Format) {
+  const count = route.stops.length;
+  const done = route.stops.filter(({ status }) => status !== 'pending').length;
+  const seenAt = route.driverLastSeenAt;
+  const contact = seenAt ? format.dateTime(seenAt) : t('Never');
+  return {
+    percent: count === 0 ? 0 : Math.round((100 * done) / count),
+    text: t('{{done}} of {{count}} stops', { done, count, defaultValue_one: '{{done}} of {{count}} stop' }),
+    /** When the driver's phone last reached the server. It matters only while the route is open. */
+    contact: isOpen(route) ? contact : null,
+  };
+}
+
+/** A phone making contact changes no record, so the stream says nothing of it. Without a stream, the poll sees it. */
+function useContactCheck(routes: Route[] | undefined, refetch: () => unknown): void {
+  const wanted = useLiveStatus().isLive && routes?.some(isOpen);
+  useEffect(() => {
+    if (!wanted) return;
+    const timer = setInterval(refetch, CONTACT_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [wanted, refetch]);
+}
+
+export function useRoutes(filters: Args<'listRoutes'>) {
+  const list = useList('listRoutes', filters);
+  useContactCheck(list.items, list.refetch);
+  return list;
+}
+
+/** The weighed quantity and when it was collected, or else the estimate. */
+export function stopQuantity({ collection, estQty, unit }: SheetStop, t: TFunction, format: Format) {
+  if (!collection) return { main: format.quantity(estQty, unit), detail: t('Estimate') };
+  return { main: format.quantity(collection.qty, collection.unit), detail: format.time(collection.at) };
+}
+
+export function useRouteSheet(id: string) {
+  const read = useRead('getRoute', { id });
+  useContactCheck(read.data && [read.data], read.refetch);
+  return read;
+}
+
+/** All that a route's detail shows and offers. */
+export function useRouteView(route: RouteSheet) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { me, organization } = useSession();
+  const cancel = useWrite('cancelRoute');
+  const { stops, vehicle, facility } = route;
+  const map = useMemo(() => routeMap(stops, depotOf(organization), facility, t), [stops, organization, facility, t]);
+  const pending = stops.filter(({ status }) => status === 'pending');
+  const collected = collectedOf(stops);
+  const load = (amounts: typeof collected) => capacityView(amounts, vehicle.capacityKg, t, format);
+  const moment = (label: string, at: string | null) => ({ label, value: at && format.dateTime(at) });
+  const progress = routeProgress(route, t, format);
+  const km = toKm(routeLengthM(stops, { start: depotOf(organization), end: facility }));
+  const isPlanner = me.role === 'admin';
+
+  return {
+    map,
+    progress,
+    loads: [
+      ...(collected.length > 0 ? [{ label: t('Collected'), ...load(collected) }] : []),
+      ...(pending.length > 0
+        ? [{ label: t('Estimated load'), ...load([...collected, ...pending.map(toPlanStop).map(estimateOf)]) }]
+        : []),
+    ],
+    facts: [
+      { label: t('Driver'), value: route.driverName },
+      { label: t('Vehicle'), value: route.plate },
+      { label: t('Facility'), value: route.facilityName },
+      { label: t('In straight lines'), value: stops.length > 0 ? `${format.number(km)} km` : null },
+      { label: t("Phone's last contact"), value: isPlanner ? progress.contact : null },
+      moment(t('Started'), route.startedAt),
+      moment(t('Left for the facility'), route.departedAt),
+      moment(t('Completed'), route.completedAt),
+    ].flatMap(({ label, value }) => (value ? [{ label, value }] : [])),
+    canEdit: isPlanner && isOpen(route) && !route.departedAt,
+    cancellation:
+      isPlanner && pending.length > 0
+        ? {
+            title: t('Cancel this route?'),
+            text: t('{{count}} pending stops go back to the open requests, and the driver is told.', {
+              count: pending.length,
+              defaultValue_one: 'Its pending stop goes back to the open requests, and the driver is told.',
+            }),
+            run: () => cancel.run({ id: route.id }),
+          }
+        : null,
+  };
+}

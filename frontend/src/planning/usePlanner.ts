@@ -1,0 +1,133 @@
+import { LIMITS, manifestGroup, type RouteEnds, type RouteSheet } from '@waste/core';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { api, showFieldErrors, useRead, useWrite } from '../api';
+import { submitting } from '../auth/submitting';
+import { useFormat } from '../format';
+import { useRules, useSession } from '../session';
+import { useOpenRequests, type OpenRequests } from './calendar';
+import { toggleStops, toPlanStop, type FieldValues, type PlanStop } from './draft';
+import { useFindings } from './findings';
+import { collectedOf, estimateOf, capacityView } from './load';
+import { useOrdering } from './ordering';
+import { depotOf, routeMap } from './routeMap';
+import { assignmentInput, useDraft, type PlanStart } from './useDraft';
+
+/** What this route can take: the open requests, and its own pending stops. It never takes again one that it passed over. */
+function useCandidates(items: PlanStop[] | undefined, route: RouteSheet | undefined) {
+  return useMemo(() => {
+    const worked = route?.stops.filter(({ status }) => status !== 'pending') ?? [];
+    const pending = route?.stops.filter(({ status }) => status === 'pending').map(toPlanStop) ?? [];
+    const byId = new Map([...(items ?? []), ...pending].map((stop) => [stop.id, stop]));
+    for (const { requestId } of worked) byId.delete(requestId);
+    return { worked, byId, candidates: items && [...byId.values()] };
+  }, [items, route]);
+}
+
+/** The picked stops as they now are: a request can be edited, taken by another route or collected while it is picked. */
+function useCurrentStops(picked: PlanStop[], { items, isComplete }: OpenRequests, route: RouteSheet | undefined) {
+  const { worked, byId, candidates } = useCandidates(items, route);
+  return useMemo(() => {
+    const workedIds = new Set(worked.map(({ requestId }) => requestId));
+    const stops = picked.filter(({ id }) => !workedIds.has(id)).map((stop) => byId.get(stop.id) ?? stop);
+    const ids = stops.map(({ id }) => id);
+    const goneIds = new Set(ids.filter((id) => isComplete && !byId.has(id)));
+    return { worked, candidates, stops, pickedIds: new Set(ids), goneIds };
+  }, [picked, worked, byId, candidates, isComplete]);
+}
+
+/** Plans a new route, or changes one. */
+export function usePlanner(start: PlanStart) {
+  const { route } = start;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const rules = useRules();
+  const { organization } = useSession();
+  const { form, assignment, setStops, conflict, ...draft } = useDraft(start);
+  const open = useOpenRequests();
+  const { worked, candidates, stops, pickedIds, goneIds } = useCurrentStops(draft.stops, open, route);
+  const { vehicleId, facilityId } = assignment;
+  const { data: vehicle } = useRead('vehicles.get', vehicleId ? { id: vehicleId } : null);
+  const { data: facility } = useRead('facilities.get', facilityId ? { id: facilityId } : null);
+
+  const ends: RouteEnds = { start: worked.at(-1) ?? depotOf(organization), end: facility ?? null };
+  const ordering = useOrdering(stops, ends, setStops);
+  const map = useMemo(
+    () => routeMap([...worked, ...stops], depotOf(organization), facility, t),
+    [worked, stops, organization, facility, t],
+  );
+
+  const fieldsOf = (stop: PlanStop): FieldValues => draft.manifestFields[manifestGroup(rules, stop)] ?? {};
+  const withStops = (planned: PlanStop[]) => ({
+    requestIds: [...worked.map(({ requestId }) => requestId), ...planned.map(({ id }) => id)],
+    manifestFields: Object.fromEntries(
+      planned.map((stop) => [stop.id, fieldsOf(stop)] as const).filter(([, values]) => Object.keys(values).length > 0),
+    ),
+  });
+
+  const tooMany = worked.length + stops.length > LIMITS.stopsPerRoute;
+  const checkable = stops.length > 0 && goneIds.size === 0 && !tooMany && assignmentInput.safeParse(assignment).success;
+  // In a fixed order, since moving a stop changes no finding.
+  const byId = [...stops].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const findings = useFindings(checkable ? { ...assignment, ...withStops(byId), routeId: route?.id } : null);
+
+  const create = useWrite('createRoute');
+  const update = useWrite('updateRoute');
+  const { isSaving, failure, clearFailure } = route ? update : create;
+  const save = submitting(form, async (values) => {
+    const plan = { ...values, ...withStops(stops) };
+    // With no conflict, a newer version differs only in Setup's details, or in the driver's progress.
+    const outcome = await (route ? update.run({ ...plan, id: route.id, version: route.version }) : create.run(plan));
+    if (outcome.status === 'failed') {
+      if (outcome.failure.status === 422 && showFieldErrors(form, outcome.failure)) clearFailure();
+      dispatch(api.util.invalidateTags(['routes', 'requests']));
+      findings.recheck();
+    }
+    return outcome;
+  });
+
+  const obstacle = [
+    conflict && t('First look at what was changed.'),
+    worked.length + stops.length === 0 && t('Pick at least one request'),
+    tooMany && t('A route has at most 500 stops'),
+    goneIds.size > 0 && t('Remove the stops that are no longer open.'),
+    findings.isBlocked && t('First put right what is listed above.'),
+  ].find((reason) => typeof reason === 'string');
+
+  return {
+    open: { ...open, items: candidates },
+    control: form.control,
+    /** A day picked in the calendar becomes a new route's date, unless a date was entered. */
+    suggestDate: (date: string) => void (route || form.getFieldState('date').isDirty || form.setValue('date', date)),
+    /** Collected or passed over already, and so fixed. */
+    worked,
+    stops,
+    pickedIds,
+    goneIds,
+    toggle: useCallback((toggled: PlanStop[]) => setStops((now) => toggleStops(now, toggled)), [setStops]),
+    removeGone: () => setStops(stops.filter(({ id }) => !goneIds.has(id))),
+    move(from: number, to: number) {
+      const moved = [...stops];
+      moved.splice(to, 0, ...moved.splice(from, 1));
+      setStops(moved);
+    },
+    fieldsOf,
+    setFieldsOf: (stop: PlanStop, values: FieldValues) =>
+      draft.setManifestFields((all) => ({ ...all, [manifestGroup(rules, stop)]: values })),
+    ordering,
+    map,
+    load: vehicle && capacityView([...collectedOf(worked), ...stops.map(estimateOf)], vehicle.capacityKg, t, format),
+    findings,
+    conflict: isSaving ? null : conflict,
+    /** Why it cannot be saved now. */
+    obstacle: isSaving ? undefined : obstacle,
+    isDirty: draft.isDirty,
+    isSaving,
+    save,
+    /** Only where nothing else on the screen explains it. */
+    failure: obstacle ? undefined : failure,
+  };
+}
+export type Planner = ReturnType<typeof usePlanner>;

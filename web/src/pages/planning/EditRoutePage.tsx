@@ -1,0 +1,16 @@
+import { useRead } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { useParams } from 'react-router';
+import { Page } from '../../components/Page';
+import { Loaded } from '../../components/states';
+import { Workbench } from './Workbench';
+
+export default function EditRoutePage() {
+  const { t } = useTranslation();
+  const { id = '' } = useParams();
+  return (
+    <Page title={t('Edit route')} back={{ to: `/routes/${id}`, label: t('Back to the route') }}>
+      <Loaded query={useRead('getRoute', { id })}>{(route) => <Workbench key={route.id} route={route} />}</Loaded>
+    </Page>
+  );
+}

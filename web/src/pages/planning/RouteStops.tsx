@@ -1,0 +1,71 @@
+import { Box, Link as MuiLink } from '@mui/material';
+import { STATUS_TONES, type SheetStop } from '@waste/core';
+import { stopQuantity, useFormat, useSession } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { FiMap } from 'react-icons/fi';
+import { Link } from 'react-router';
+import { DataTable, TwoLines, type Column } from '../../components/DataTable';
+import { PinBadge } from '../../components/map/PinList';
+import { Section } from '../../components/Section';
+import { StatusChip } from '../../components/StatusChip';
+import { colors } from '../../styles/theme';
+
+export function RouteStops({ stops }: { stops: SheetStop[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isPlanner = useSession().me.role === 'admin';
+  const columns: Column<SheetStop>[] = [
+    {
+      heading: t('Stop'),
+      width: '30%',
+      cell: (stop) => (
+        <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.5 }}>
+          <PinBadge pin={{ label: String(stops.indexOf(stop) + 1), tone: STATUS_TONES[stop.status] }} />
+          <div>
+            <TwoLines main={stop.siteName} detail={stop.address} />
+          </div>
+        </Box>
+      ),
+    },
+    {
+      heading: t('Waste'),
+      cell: ({ wasteName, hazardous, generatorName }) => (
+        <TwoLines main={wasteName} detail={hazardous ? `${t('Hazardous')} · ${generatorName}` : generatorName} />
+      ),
+    },
+    { heading: t('Quantity'), width: 130, cell: (stop) => <TwoLines {...stopQuantity(stop, t, format)} /> },
+    {
+      heading: t('Manifest'),
+      width: 160,
+      cell: ({ manifestId, manifestNumber, manifestFields }) =>
+        manifestId ? (
+          <MuiLink component={Link} to={`/manifests/${manifestId}`}>
+            {manifestNumber ?? t('Draft')}
+          </MuiLink>
+        ) : (
+          manifestFields.officialNumber
+        ),
+    },
+    {
+      heading: t('Status'),
+      width: 150,
+      cell: ({ status, skipReason }) => (
+        <>
+          <StatusChip status={status} />
+          {skipReason && <div style={{ marginTop: 4, fontSize: 13, color: colors.secondText }}>{skipReason}</div>}
+        </>
+      ),
+    },
+  ];
+  return (
+    <Section title={t('Stops')}>
+      <DataTable
+        label={t('Stops')}
+        list={{ items: stops }}
+        columns={columns}
+        rowLink={isPlanner ? ({ batchId }) => `/batches/${batchId}` : undefined}
+        empty={{ icon: FiMap, title: t('No stops'), text: t('Its requests went back to be planned again.') }}
+      />
+    </Section>
+  );
+}

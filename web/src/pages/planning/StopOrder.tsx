@@ -1,0 +1,113 @@
+import {
+  closestCenter,
+  DndContext,
+  KeyboardSensor,
+  PointerSensor,
+  useSensor,
+  useSensors,
+  type Announcements,
+  type Modifier,
+  type UniqueIdentifier,
+} from '@dnd-kit/core';
+import { SortableContext, sortableKeyboardCoordinates, verticalListSortingStrategy } from '@dnd-kit/sortable';
+import { styled } from '@mui/material';
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import type { Planner, PlanStop } from '@waste/frontend';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { colors } from '../../styles/theme';
+import { rowStyle } from './rowStyle';
+import { StopRow, WorkedRow } from './StopRow';
+
+const ROW_HEIGHT = 64;
+const KEYBOARD = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior: 'instant' } as const;
+const UP_AND_DOWN: Modifier[] = [({ transform }) => ({ ...transform, x: 0 })];
+
+const Scroller = styled('div')({
+  ...rowStyle,
+  maxHeight: 7.5 * ROW_HEIGHT,
+  ol: { position: 'relative', margin: 0, padding: 0, listStyle: 'none' },
+  li: { position: 'absolute', left: 0, right: 0, paddingRight: 4, '&.row': { gap: 0 } },
+  'li[data-dragging]': { zIndex: 1, background: colors.card, boxShadow: '0 6px 20px rgb(15 23 42 / 0.2)' },
+  '.words': { ...rowStyle['.words'], margin: '0 4px 0 12px' },
+  button: {
+    flex: 'none',
+    display: 'grid',
+    placeItems: 'center',
+    width: 36,
+    height: 44,
+    padding: 0,
+    border: 0,
+    borderRadius: 10,
+    background: 'none',
+    color: colors.secondText,
+    fontSize: 17,
+    cursor: 'pointer',
+    '&:hover': { background: colors.border, color: colors.text },
+    '@media (pointer: coarse)': { width: 44 },
+  },
+  '.handle': { cursor: 'grab', touchAction: 'none' },
+});
+
+/** The route's stops, moved by dragging their handles, or by Space and the arrow keys. */
+export function StopOrder({ planner, onDetails }: { planner: Planner; onDetails: (stop: PlanStop) => void }) {
+  const { t } = useTranslation();
+  const { worked, stops } = planner;
+  const ids = useMemo(() => stops.map(({ id }) => id), [stops]);
+  const indexOf = (id: UniqueIdentifier) => ids.indexOf(String(id));
+  const [dragged, setDragged] = useState<number[]>([]);
+  const scroller = useRef<HTMLDivElement>(null);
+  const count = worked.length + stops.length;
+  const virtualizer = useVirtualizer({
+    count,
+    getScrollElement: () => scroller.current,
+    estimateSize: () => ROW_HEIGHT,
+    // The one in the hand stays, however far the list scrolls under it.
+    rangeExtractor: (range) =>
+      [...new Set([...defaultRangeExtractor(range), ...dragged.filter((i) => i < count)])].sort((a, b) => a - b),
+    overscan: 4,
+    useFlushSync: false,
+  });
+
+  const whereIs = (id: UniqueIdentifier, at: UniqueIdentifier = id) =>
+    t('{{site}} is stop {{number}} of {{total}}', {
+      site: stops[indexOf(id)]?.siteName,
+      number: worked.length + indexOf(at) + 1,
+      total: count,
+    });
+  const announcements: Announcements = {
+    onDragStart: ({ active }) => whereIs(active.id),
+    onDragOver: ({ active, over }) => whereIs(active.id, over?.id),
+    onDragEnd: ({ active, over }) => whereIs(active.id, over?.id),
+    onDragCancel: ({ active }) => whereIs(active.id),
+  };
+  const draggable = t('Press Space to lift this stop, the arrow keys to move it, and Space again to put it down.');
+
+  return (
+    <DndContext
+      sensors={useSensors(useSensor(PointerSensor), useSensor(KeyboardSensor, KEYBOARD))}
+      collisionDetection={closestCenter}
+      modifiers={UP_AND_DOWN}
+      accessibility={{ announcements, screenReaderInstructions: { draggable } }}
+      onDragStart={({ active }) => setDragged([worked.length + indexOf(active.id)])}
+      onDragCancel={() => setDragged([])}
+      onDragEnd={({ active, over }) => {
+        setDragged([]);
+        if (over) planner.move(indexOf(active.id), indexOf(over.id));
+      }}
+    >
+      <SortableContext items={ids} strategy={verticalListSortingStrategy}>
+        <Scroller ref={scroller}>
+          <ol aria-label={t('Stops')} style={{ height: virtualizer.getTotalSize() }}>
+            {virtualizer.getVirtualItems().map(({ index, start }) => {
+              const place = { number: index + 1, total: count, top: start };
+              const [fixed, stop] = [worked[index], stops[index - worked.length]];
+              if (fixed) return <WorkedRow key={fixed.id} stop={fixed} place={place} />;
+              return stop && <StopRow key={stop.id} {...{ stop, place, planner, onDetails }} />;
+            })}
+          </ol>
+        </Scroller>
+      </SortableContext>
+    </DndContext>
+  );
+}
