@@ -59,8 +59,8 @@ const PARTS = {
     inputs: ['frontend/src', 'client'],
     output: 'dist/app',
     async build() {
-      // Served at /app, it talks to the server that it came from.
-      const env = { ...EXPO_ENV, ...PRODUCTION, EXPO_PUBLIC_API_URL: '' };
+      // Served at /app, it talks to the server that it came from, and takes the Maps key from there.
+      const env = { ...EXPO_ENV, ...PRODUCTION, EXPO_PUBLIC_API_URL: '', GOOGLE_MAPS_API_KEY: '' };
       await run('expo export --platform web --output-dir ../dist/app', { cwd: 'client', env });
       await run('node client/serviceWorker.mjs dist/app');
       await compressFiles('dist/app');

@@ -2,6 +2,7 @@ import { program } from 'commander';
 import { readConfig, SETTING_HELP } from '../config';
 import { VERSION } from '../version';
 import { backupCommand, restoreCommand } from './backup';
+import { demo } from './demo';
 import { explain } from './explain';
 import { newOrganization, serve } from './serve';
 
@@ -22,6 +23,10 @@ program
   .command('serve')
   .description('serve the API at /api, the website at / and the phone app at /app/')
   .action(() => serve(config()));
+program
+  .command('demo')
+  .description('serve a sample company on loopback, from a data folder of its own')
+  .action(() => demo(process.env));
 program
   .command('new-org')
   .description('print a one-time link that sets up another organisation')

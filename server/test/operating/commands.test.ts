@@ -1,0 +1,132 @@
+import { once } from 'node:events';
+import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import path from 'node:path';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createCompany, PASSWORD, tokenOf } from '../support/company';
+import { freePort } from '../support/postgres';
+import { runProgram } from '../support/program';
+import { emptyInstallation, scratchFolder, serveForTest, withDatabase } from '../support/scratch';
+
+function expectRefusal({ status, output }, words) {
+  expect(output).toMatch(words);
+  expect(output).not.toMatch(/\n\s+at /);
+  expect(status).toBe(1);
+}
+
+test('--help names every command and setting', async () => {
+  const { status, output } = await runProgram(['--help']);
+  expect(status).toBe(0);
+  for (const word of ['serve', 'demo', 'new-org', 'backup', 'restore', 'verify', 'PORT', 'RATE_LIMIT_PER_MINUTE'])
+    expect(output).toContain(word);
+});
+
+test('each bad setting is named, and its value is not repeated', async () => {
+  const bad = {
+    PORT: 'eighty',
+    PUBLIC_URL: 'https://example.com/waste',
+    DATABASE_URL: 'mysql://root:hunter2@localhost/waste',
+    SMTP_URL: 'hunter2',
+    MAIL_FROM: 'nobody',
+    TRUST_PROXY: 'sometimes',
+    RATE_LIMIT_PER_MINUTE: '0',
+  };
+  const result = await runProgram(['serve'], bad);
+  for (const name of Object.keys(bad)) expectRefusal(result, `${name} must be `);
+  expect(result.output).not.toContain('hunter2');
+});
+
+test('a port in use, an unusable folder and a silent database are each explained', async () => {
+  const settings = await emptyInstallation();
+  const { port } = new URL((await serveForTest(settings)).url);
+  expectRefusal(await runProgram(['serve'], { ...settings, PORT: port }), `Port ${port} is in use`);
+
+  const file = path.join(scratchFolder(), 'a-file');
+  writeFileSync(file, '');
+  expectRefusal(await runProgram(['serve'], { DATA_DIR: file }), /Check it, DATA_DIR/);
+
+  const silent = await runProgram(['serve'], {
+    ...settings,
+    DATABASE_URL: `postgres://waste:hunter2@127.0.0.1:${await freePort()}/waste`,
+  });
+  expectRefusal(silent, /PostgreSQL cannot be reached/);
+  expect(silent.output).not.toContain('hunter2');
+});
+
+test('a database from a newer version is refused', async () => {
+  const settings = await emptyInstallation();
+  await runProgram(['new-org'], settings);
+  await withDatabase(settings, (db) => sql`insert into migrations values (9999, '2099-01-01')`.execute(db));
+  expectRefusal(await runProgram(['serve'], settings), /comes from a newer version/);
+});
+
+test.each([['verify'], ['backup', 'copy.tar']])('%s refuses a folder with no data', async (...args) => {
+  const DATA_DIR = path.join(scratchFolder(), 'mistyped');
+  expectRefusal(await runProgram(args, { DATA_DIR }), /There is no data in/);
+  expect(existsSync(DATA_DIR)).toBe(false);
+});
+
+test('the set-up link is built on PUBLIC_URL, and printed only while there is no organisation', async () => {
+  const settings = { ...(await emptyInstallation()), PUBLIC_URL: 'https://waste.example.com/' };
+  const first = await serveForTest(settings);
+  const link = /https:\/\/waste\.example\.com\/setup\?token=\S+/.exec(first.output())[0];
+  await createCompany({ ...first, setupLink: () => link });
+  expect(await first.stop()).toBe(0);
+  expect((await serveForTest(settings)).output()).not.toContain('/setup');
+});
+
+test('servers that start at once on an empty installation agree on the schema and the key', async () => {
+  const settings = await emptyInstallation();
+  const servers = await Promise.all([1, 2, 3].map(() => serveForTest(settings)));
+  const { admin } = await createCompany(servers[0]);
+  for (const { url } of servers) {
+    const reply = await fetch(`${url}/api/me`, { headers: { authorization: `Bearer ${admin.token}` } });
+    expect(reply.status).toBe(200);
+  }
+});
+
+test('files are private, and the log holds no password or token', async () => {
+  const settings = await emptyInstallation();
+  const server = await serveForTest(settings);
+  const { admin } = await createCompany(server);
+  const { inviteUrl } = await admin.post('/users', { role: 'driver', name: 'New', email: 'new@example.com' });
+
+  // With a table gone these calls fail, which is when things get logged.
+  await withDatabase(settings, (db) => sql`alter table sessions rename to gone`.execute(db));
+  const failed = await server.anonymous.send('POST', '/auth/login', { email: admin.user.email, password: PASSWORD });
+  expect(failed).toMatchObject({ status: 500, body: { error: { code: 'server_error' } } });
+  expect(JSON.stringify(failed.body)).not.toMatch(/sessions|\bat /);
+  await server.anonymous.send('POST', '/auth/invite/accept', { token: tokenOf(inviteUrl), password: PASSWORD });
+  await admin.send('GET', `/me?token=${admin.refreshToken}`);
+
+  const everything = ['.', ...readdirSync(settings.DATA_DIR, { recursive: true })];
+  const open = everything.filter(
+    (name) => statSync(path.join(settings.DATA_DIR, name), { throwIfNoEntry: false })?.mode & 0o077,
+  );
+  expect(open).toEqual([]);
+
+  await server.stop();
+  expect(server.output()).toContain('A request failed');
+  for (const secret of [PASSWORD, admin.token, admin.refreshToken, tokenOf(inviteUrl)])
+    expect(server.output()).not.toContain(secret);
+});
+
+test('shutdown ends streams, finishes a request in progress, and exits with 0', async () => {
+  const server = await serveForTest(await emptyInstallation());
+  const { admin } = await createCompany(server);
+  const authorization = `Bearer ${admin.token}`;
+  const stream = await fetch(`${server.url}/api/stream`, { headers: { authorization } });
+
+  const headers = { authorization, 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${server.url}/api/vehicles`, { method: 'POST', headers });
+  await once(slow, 'continue');
+  const stopped = server.stop();
+  await stream.text();
+  await expect(fetch(`${server.url}/api/health`)).rejects.toThrow();
+
+  slow.end(JSON.stringify({ plate: 'LAST 1', capacityKg: 1000 }));
+  const [reply] = await once(slow, 'response');
+  expect(reply.resume().statusCode).toBe(201);
+  expect(await stopped).toBe(0);
+});
