@@ -129,7 +129,7 @@ export const user = z
     active: z.boolean(),
     /** Has not accepted the invite yet. */
     invited: z.boolean(),
-    /** In the reply to a write that invited them. */
+    /** In the reply to a write, while the invite is open. */
     inviteUrl: z.string().optional(),
     /** In the reply to a write that deactivated a driver who has a route under way. */
     warning: z.string().optional(),

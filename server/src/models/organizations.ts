@@ -38,7 +38,3 @@ export async function saveOrganization(db: Db, organization: Organization): Prom
   const { id, ...row } = toRow(organization);
   await db.updateTable('organizations').set(row).where('id', '=', id).execute();
 }
-
-export async function deleteUnusedOrganization(db: Db, id: string): Promise<void> {
-  await db.deleteFrom('organizations').where('id', '=', id).where('auditSeq', '=', 0).execute();
-}

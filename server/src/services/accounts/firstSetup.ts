@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Call, Context } from '../../context';
 import { refuseErrors } from '../../errors';
 import { insertLinks } from '../../models/links';
-import { deleteUnusedOrganization, insertOrganization } from '../../models/organizations';
+import { insertOrganization } from '../../models/organizations';
 import { insertSetupRecords } from '../../models/setup';
 import { hasAnyUser, updateAccount } from '../../models/users';
 import { recordSetupChanges } from '../setupChanges';
@@ -55,18 +55,15 @@ export async function firstSetup({ context, name, body }: Call<'firstSetup'>): P
     ...stored,
   };
 
-  // A write locks its organisation's row, so that row comes first.
-  await insertOrganization(context.db, organization);
-  try {
-    return await write({ context, name, caller: admin, id: organization.id, body: undefined }, async (tx) => {
+  return write(
+    { context, name, caller: admin, id: organization.id, body: undefined },
+    async (tx) => {
       await spendLink(tx.db, link);
       await insertSetupRecords(tx.db, 'users', [admin]);
       await updateAccount(tx.db, admin.id, { passwordHash });
       await recordSetupChanges(tx, [organization], 'created');
       return beginSession(context, tx.db, admin.id);
-    });
-  } catch (error) {
-    await deleteUnusedOrganization(context.db, organization.id);
-    throw error;
-  }
+    },
+    (db) => insertOrganization(db, organization),
+  );
 }

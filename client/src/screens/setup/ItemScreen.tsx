@@ -1,0 +1,106 @@
+import {
+  awaitsInvite,
+  showsNewInvite,
+  useItemActions,
+  useItemForm,
+  useRead,
+  useSetupLists,
+  type ItemAction,
+  type ListDescription,
+  type SetupItem,
+} from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Button, Loaded, Notice, Screen, Section, toast, useDialog, useDiscardGuard } from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { InviteCard } from './InviteCard';
+import { RecordScreen } from './RecordScreen';
+
+interface Props {
+  description: ListDescription;
+  record: SetupItem;
+}
+
+function Actions({ description, record, onLeave }: Props & { onLeave: () => void }) {
+  const { t } = useTranslation();
+  const dialog = useDialog();
+  const actions = useItemActions(description, record);
+
+  async function ask({ label, title, message, danger, doneMessage, leaves, run }: ItemAction) {
+    const runAndTell = async () => {
+      const outcome = await run();
+      toast.outcome(outcome, doneMessage);
+      return outcome;
+    };
+    if ((await dialog.confirm({ title, message, danger, confirmLabel: label, run: runAndTell })) && leaves) onLeave();
+  }
+
+  if (actions.length === 0) return null;
+  return (
+    <Section title={t('More')}>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          small
+          kind={action.danger ? 'danger' : 'neutral'}
+          icon={action.icon}
+          label={action.label}
+          onPress={() => ask(action)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function Editor({
+  description,
+  record,
+  route,
+  navigation,
+}: Omit<Props, 'record'> & { record?: SetupItem } & ScreenProps<'SetupItem'>) {
+  const { t } = useTranslation();
+  const { list, role } = route.params;
+  const form = useItemForm(description, record, role && { role });
+  const release = useDiscardGuard(form.isDirty);
+
+  function leave() {
+    release();
+    navigation.goBack();
+  }
+
+  async function save() {
+    const outcome = await form.submit();
+    if (!toast.outcome(outcome, t('Saved'))) return;
+    if (outcome?.status === 'saved' && showsNewInvite(outcome.data, record))
+      navigation.setParams({ list, id: outcome.data.id });
+    else leave();
+  }
+
+  return (
+    <RecordScreen
+      title={record ? description.row(record).title : description.addLabel}
+      form={form}
+      onSave={save}
+      above={
+        <>
+          {record?.archived && (
+            <Notice tone="neutral" message={t('This is archived, and cannot be chosen for new work.')} />
+          )}
+          {record && awaitsInvite(record) && <InviteCard user={record} />}
+        </>
+      }
+      below={record && <Actions description={description} record={record} onLeave={leave} />}
+    />
+  );
+}
+
+export function ItemScreen(props: ScreenProps<'SetupItem'>) {
+  const { list, id } = props.route.params;
+  const description = useSetupLists()[list];
+  const read = useRead(`${list}.get`, id ? { id } : null);
+  if (!id || read.data) return <Editor key={id} {...props} description={description} record={read.data} />;
+  return (
+    <Screen title={description.title}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Screen>
+  );
+}

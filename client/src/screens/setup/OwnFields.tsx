@@ -1,0 +1,37 @@
+import { useOwnFields, useRequirements } from '@waste/frontend';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Select, SelectField, TextField } from '../../components';
+
+export function OwnFields({ control }: { control: Control }) {
+  const { t } = useTranslation();
+  const { rows, owners, add } = useOwnFields(control);
+  return (
+    <>
+      {rows.map(({ id, labelName, ownerName, remove }) => (
+        <Card key={id}>
+          <TextField control={control} name={labelName} label={t('Field name')} />
+          <SelectField control={control} name={ownerName} label={t('Kept on')} options={owners} />
+          <Button small kind="neutral" icon="x" label={t('Remove this field')} onPress={remove} />
+        </Card>
+      ))}
+      <Button small kind="secondary" icon="plus" label={t('Add a field')} onPress={add} />
+    </>
+  );
+}
+
+export function Requirements({ control }: { control: Control }) {
+  const { t } = useTranslation();
+  const { rows, candidates, add } = useRequirements(control);
+  return (
+    <>
+      {rows.map(({ id, label, stageName, stages, remove }) => (
+        <Card key={id}>
+          <SelectField control={control} name={stageName} label={label} options={stages} />
+          <Button small kind="neutral" icon="x" label={t('Remove {{name}}', { name: label })} onPress={remove} />
+        </Card>
+      ))}
+      <Select label={t('Require a field')} options={candidates} value="" onChange={add} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useMailWarning, useSession, useSetupLists } from '@waste/frontend';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow, Notice, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
+import { FirstSteps } from './FirstSteps';
+
+export function SetupScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { organization } = useSession();
+  const lists = useSetupLists();
+  const mailWarning = useMailWarning();
+  return (
+    <Screen title={t('Setup')} subtitle={organization.name}>
+      <FirstSteps />
+      <Card rows>
+        {Object.values(lists).map(({ list, icon, title, about }) => (
+          <ListRow
+            key={list}
+            icon={icon}
+            title={title}
+            detail={about}
+            onPress={() => navigation.navigate('SetupList', { list })}
+          />
+        ))}
+      </Card>
+      <Card rows>
+        <ListRow
+          icon="sliders"
+          title={t('Organisation')}
+          detail={t('Name, logo and manifest settings')}
+          onPress={() => navigation.navigate('Organization')}
+        />
+      </Card>
+      {mailWarning && <Notice tone="underWay" message={mailWarning} />}
+    </Screen>
+  );
+}
