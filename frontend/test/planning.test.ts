@@ -69,7 +69,7 @@ describe('two planners', () => {
       stops: [...sites].map((id) => ({ requestId: id, siteName: id, wasteName: 'Oil', wasteType: {}, status })),
       ...more,
     });
-    const told = (after) => routeChanges(route('ABC'), after, String).map(inEnglish);
+    const told = (after) => routeChanges(route('ABC'), after).map(inEnglish);
     expect(told(route('ABC', {}, 'collected'))).toEqual([]);
     expect(told(route('CAD', { driverId: 'mia', driverName: 'Mia' }))).toEqual([
       'The driver changed from Dev to Mia',

@@ -91,13 +91,13 @@ export function isSameDraft(a: Draft, b: Draft): boolean {
 }
 
 /** What another planner did between two readings of a route. The driver's progress is not a change of plan. */
-export function routeChanges(before: RouteSheet, after: RouteSheet, showDate: (day: string) => string): Phrase[] {
+export function routeChanges(before: RouteSheet, after: RouteSheet): Phrase[] {
   const [was, now] = [before.stops.map(toPlanStop), after.stops.map(toPlanStop)];
   const named = ({ siteName, wasteName }: PlanStop) => ({ site: siteName, waste: wasteName });
   const fieldsBefore = new Map(before.stops.map((stop) => [stop.requestId, stop.manifestFields]));
   const changes = [
     before.date !== after.date &&
-      phrase('The date changed from {{from}} to {{to}}', { from: showDate(before.date), to: showDate(after.date) }),
+      phrase('The date changed from {{from}} to {{to}}', { from: before.date, to: after.date }),
     before.driverId !== after.driverId &&
       phrase('The driver changed from {{from}} to {{to}}', { from: before.driverName, to: after.driverName }),
     before.vehicleId !== after.vehicleId &&

@@ -33,7 +33,6 @@ function placeOf({ owner, ownerId: id }: MissingField): FieldPlace {
   return owner === 'manifest' || owner === 'line' ? { in: 'stop', id } : { in: 'setup', list: LISTS[owner], id };
 }
 
-const PLAIN_DATE = /^\d{4}-\d\d-\d\d$/;
 /** More than this of one kind are counted, not listed. */
 const MOST_LISTED = 6;
 
@@ -47,16 +46,9 @@ export function useFindings(plan: Args<'checkRoute'> | null) {
   const shown = plan && !failure ? (data ?? last) : undefined;
   if (shown !== last) setLast(shown);
 
-  function say({ template, values }: Phrase): string {
-    const readable = Object.entries(values).map(([key, value]) => [
-      key,
-      ['from', 'to'].includes(key) && PLAIN_DATE.test(String(value)) ? format.date(String(value)) : value,
-    ]);
-    return format.phrase({ template, values: Object.fromEntries(readable) });
-  }
   const rest = ({ length }: unknown[]) =>
     length > MOST_LISTED ? [t('and {{number}} more', { number: length - MOST_LISTED })] : [];
-  const firstOf = (phrases: Phrase[]) => [...phrases.slice(0, MOST_LISTED).map(say), ...rest(phrases)];
+  const firstOf = (phrases: Phrase[]) => [...phrases.slice(0, MOST_LISTED).map(format.phrase), ...rest(phrases)];
 
   const { missingFields = [], refusals = [], warnings = [] } = shown ?? {};
   const refusedOutright = plan && failure && [409, 422].includes(failure.status) ? [format.failure(failure)] : [];

@@ -51,7 +51,7 @@ export function useDraft({ route, stops = [], date }: PlanStart) {
 
   const assignment = useWatch({ control: form.control }) as Assignment;
   const draft: Draft = { assignment, stops: picked, manifestFields };
-  const changes = base && route && base !== route ? routeChanges(base, route, format.date) : [];
+  const changes = base && route && base !== route ? routeChanges(base, route) : [];
 
   function takeIn(combine: (theirs: Draft) => Draft) {
     if (!route) return;
