@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { loginInput, type ErrorBody } from '@waste/core';
+import type { ErrorBody } from '@waste/core';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { isRetryable, showFieldErrors, useHttp, type Failure } from '../api';
 import { loadSession, useAttempt, type OnSignedIn } from './entry';
 
-const credentials = loginInput.omit({ orgId: true });
-
+/** The server checks the fields and words their errors, so that the first screen loads no schemas. */
 export function useSignIn(onSignedIn: OnSignedIn) {
   const http = useHttp();
-  const form = useForm({ resolver: zodResolver(credentials), defaultValues: { email: '', password: '' } });
+  const form = useForm({ defaultValues: { email: '', password: '' } });
   const { run, isBusy, failure } = useAttempt();
   const [organizations, setOrganizations] = useState<ErrorBody['organizations']>();
   const [linkSentTo, setLinkSentTo] = useState<string>();
@@ -35,7 +33,6 @@ export function useSignIn(onSignedIn: OnSignedIn) {
     lastTry.current = sendLink;
     setLinkSentTo(undefined);
     form.clearErrors();
-    if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const email = form.getValues('email').trim();
     const { status } = await run(() => http.call('sendMagicLink', { email }), explained);
     if (status === 'saved') setLinkSentTo(email);

@@ -1,5 +1,5 @@
 import { Box, Button } from '@mui/material';
-import { useWindowVirtualizer } from '@tanstack/react-virtual';
+import { defaultRangeExtractor, useWindowVirtualizer } from '@tanstack/react-virtual';
 import type { Failure } from '@waste/frontend';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type MouseEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,10 @@ export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode
   );
 }
 
-/** Only the rows near the screen are in the document, so a list of thousands scrolls like a short one. */
+const SHORT_LIST = 40;
+const ROWS_AHEAD = 10;
+
+/** A short list is drawn whole, for printing and finding in the page. Of a long one, only the rows near the screen. */
 function useVisibleRows(items: { id: string }[]) {
   const bodyRef = useRef<HTMLTableSectionElement>(null);
   const [scrollMargin, setScrollMargin] = useState(0);
@@ -59,7 +62,9 @@ function useVisibleRows(items: { id: string }[]) {
     estimateSize: () => 62,
     getItemKey: useCallback((i: number) => items[i]?.id ?? i, [items]),
     gap: ROW_GAP,
-    overscan: 10,
+    overscan: ROWS_AHEAD,
+    rangeExtractor: (range) =>
+      range.count > SHORT_LIST ? defaultRangeExtractor(range) : [...Array(range.count).keys()],
     scrollMargin,
     useFlushSync: false,
   });

@@ -10,6 +10,7 @@ import { useUsage } from '../hooks/useUsage';
 import { colors, SIDEBAR_WIDTH } from '../styles/theme';
 import { Header } from './Header';
 import { Sidebar } from './Sidebar';
+import { Toasts } from './Toasts';
 
 const streamFetch = fetch.bind(window);
 const sidebarPaper = { width: SIDEBAR_WIDTH, bgcolor: colors.sidebar, color: colors.onAction, border: 0 };
@@ -57,6 +58,7 @@ export default function Shell() {
           )}
         </Box>
       </Box>
+      <Toasts />
     </LiveProvider>
   );
 }
