@@ -1,16 +1,9 @@
-import {
-  Box,
-  Checkbox,
-  FormControl,
-  FormControlLabel,
-  FormHelperText,
-  TextField as Input,
-  type TextFieldProps,
-} from '@mui/material';
+import { Box, Checkbox, FormControl, FormControlLabel, FormHelperText } from '@mui/material';
 import type { Option } from '@waste/core';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Input, type InputProps } from './Input';
 
 export interface FieldProps<Values extends FieldValues, Output = Values> {
   control: Control<Values, unknown, Output>;
@@ -28,8 +21,6 @@ export function useField<Values extends FieldValues, Output>({ control, name, hi
   const message = fieldState.error?.message;
   return { field, error: fieldState.invalid, helperText: message ? t(message) : hint };
 }
-
-export type InputProps = Omit<TextFieldProps<'outlined'>, 'name' | 'label' | 'variant'>;
 
 /** Takes MUI's props too: `type`, `multiline`, `autoComplete`, `slotProps`. */
 export function TextField<Values extends FieldValues, Output>(props: FieldProps<Values, Output> & InputProps) {
@@ -68,7 +59,7 @@ export function SelectField<Values extends FieldValues, Output>({
   ...props
 }: FieldProps<Values, Output> & SelectProps & Pick<InputProps, 'sx'>) {
   return (
-    <TextField {...props} select slotProps={{ select: { native: true } }}>
+    <TextField {...props} select>
       {placeholder !== undefined && <option value="">{placeholder}</option>}
       {options.map(({ value, label }) => (
         <option key={value} value={value}>
