@@ -179,10 +179,16 @@ export function manifestView(setting: ManifestSetting) {
     notice: t(notice),
     marks: manifestMarks(manifest, setting),
     notices: notices(setting),
-    facts: [...dates, ...regulatedFacts('manifest', manifest.id, manifest, setting)],
+    facts: [
+      { label: t('Generator'), value: manifest.generatorName },
+      { label: t('Facility'), value: manifest.facilityName },
+      ...dates,
+      ...regulatedFacts('manifest', manifest.id, manifest, setting),
+    ],
     missing: manifest.missingFields.map((field) => ({
       key: `${field.owner}/${field.ownerId}/${field.field}`,
-      label: `${t(field.label)} · ${field.ownerName}`,
+      label: t(field.label),
+      ownerName: field.ownerName,
       place: fillPlace(field, setting),
     })),
     missingIntro:

@@ -8,6 +8,8 @@ import { createChecks, resolverFor, useWording } from './fields';
 import { awaitingReceipt, blankLine, blankReceipt, readReceipt, TREAT_LATER, type ReceiptValues } from './receipt';
 import { receiptLineView, receiverSignatureInputs, weighingInputs } from './receiptView';
 
+const TREATMENT_KEYS = ['treatment', 'treatmentCode', 'treatmentNote'] as const;
+
 /** The server names a line by its place in the request; the form, by its batch. */
 function byBatch(failure: Failure, lines: { batchId: string }[]): Failure {
   const fields = Object.entries(failure.fields ?? {}).map(([path, message]) => [
@@ -28,7 +30,7 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
     defaultValues: blankReceipt(load, rules, me.name),
     resolver: resolverFor((values: ReceiptValues, checks) => readReceipt(values, load, rules, checks).request),
   });
-  const { control, getValues, setValue, trigger, formState } = form;
+  const { control, getValues, setValue, subscribe, trigger, formState } = form;
   const values = useWatch({ control, compute: (now: ReceiptValues) => now });
 
   useEffect(() => {
@@ -39,11 +41,11 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
   }, [load, rules, getValues, setValue]);
 
   // One input can mend another's error, as a gross weight does the tare's.
+  const { isSubmitted } = formState;
   useEffect(() => {
-    if (formState.isSubmitted)
-      return form.subscribe({ formState: { values: true }, callback: ({ name }) => void (name && trigger()) });
-    return undefined;
-  }, [form, formState.isSubmitted, trigger]);
+    if (isSubmitted)
+      return subscribe({ formState: { values: true }, callback: ({ name }) => void (name && trigger()) });
+  }, [isSubmitted, subscribe, trigger]);
 
   const submit = form.handleSubmit(async (request) => {
     const outcome = await write.run(request);
@@ -59,25 +61,25 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
   const setting = { rules, wording, oneFigure: values.weighing !== 'batches', shared: readings.length > 1 };
   const edited = { shouldDirty: true };
 
-  function treatAllLike(batchId: string) {
-    for (const { line } of readings)
-      for (const key of ['treatment', 'treatmentCode', 'treatmentNote'] as const)
-        setValue(`lines.${line.id}.${key}`, getValues(`lines.${batchId}.${key}`), edited);
+  // These read the form when they are called, since a line that has not changed keeps its old copy of them.
+  const toggle = (id: string) => setValue(`lines.${id}.included`, !getValues(`lines.${id}.included`), edited);
+  function treatAllLike(id: string) {
+    for (const other of Object.keys(getValues('lines')))
+      for (const key of TREATMENT_KEYS) setValue(`lines.${other}.${key}`, getValues(`lines.${id}.${key}`), edited);
   }
 
+  const readingOf = new Map(readings.map((reading) => [reading.line.id, reading]));
+  const treatments = new Set(
+    readings.map(({ line }) => TREATMENT_KEYS.map((key) => values.lines[line.id]?.[key]).join()),
+  );
   const lines = awaitingReceipt(load).flatMap((line) => {
     const own = values.lines[line.id];
     if (!own) return [];
-    const reading = readings.find((one) => one.line.id === line.id);
-    const canLead = own.included && own.rejection !== 'whole' && own.treatment !== TREAT_LATER;
-    const othersDiffer = readings.some((other) => {
-      const theirs = values.lines[other.line.id];
-      return theirs?.treatment !== own.treatment || theirs.treatmentCode !== own.treatmentCode;
-    });
     return {
-      ...receiptLineView(line, own, reading, setting),
-      toggle: () => setValue(`lines.${line.id}.included`, !own.included, edited),
-      treatAllAlike: canLead && othersDiffer ? () => treatAllLike(line.id) : undefined,
+      ...receiptLineView(line, own, readingOf.get(line.id), setting),
+      canLead: treatments.size > 1 && own.included && own.rejection !== 'whole' && own.treatment !== TREAT_LATER,
+      toggle: () => toggle(line.id),
+      treatAllAlike: () => treatAllLike(line.id),
     };
   });
 
@@ -107,3 +109,12 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
 
 export type ReceiptForm = ReturnType<typeof useReceiptForm>;
 export type ReceiptLineForm = ReceiptForm['lines'][number];
+
+export interface ReceiptLineProps {
+  control: DialogForm['control'];
+  line: ReceiptLineForm;
+}
+
+/** For `memo`: on a long load, a keystroke redraws its own line and not all the others. */
+export const isSameLine = (a: ReceiptLineProps, b: ReceiptLineProps) =>
+  JSON.stringify(a.line) === JSON.stringify(b.line);

@@ -20,6 +20,9 @@ import { Inputs } from './Inputs';
 import { ReceiptLineCard, Tick } from './ReceiptLineCard';
 import { ReceivedCard } from './ReceivedCard';
 
+/** "800 kg + 200 L" may wrap at the plus, but not before a unit. */
+const unbroken = (total: string) => total.replace(/(\d) /g, '$1\u00a0');
+
 function Receipt({ load }: { load: Load }) {
   const wording = useWording();
   const { t, format } = wording;
@@ -58,8 +61,8 @@ function Receipt({ load }: { load: Load }) {
       {isOpen && (
         <>
           <Row>
-            <Tile icon="truck" label={t('Collected')} value={collected ?? '—'} />
-            <Tile icon="download" tone="done" label={t('Received')} value={form.total} />
+            <Tile icon="truck" label={t('Collected')} value={unbroken(collected ?? '—')} />
+            <Tile icon="download" tone="done" label={t('Received')} value={unbroken(form.total)} />
           </Row>
           <Section title={t('Weighing')}>
             <Inputs control={control} inputs={[weighing.method, ...weighing.figures]} />

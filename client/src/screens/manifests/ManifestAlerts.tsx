@@ -1,21 +1,21 @@
-import type { FillPlace, ManifestView } from '@waste/frontend';
+import { OpenAction, type FillPlace, type ManifestView } from '@waste/frontend';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Text } from '../../components';
+import { Button, Card, ListRow, Notice } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
-import { ActionButton } from './ActionDialog';
-
-function FillButton({ label, place }: { label: string; place: FillPlace }) {
-  const navigation = useAppNavigation();
-  const look = { small: true, kind: 'neutral', icon: 'edit-3', label } as const;
-  if (place.kind === 'here') return <ActionButton action={place.action} {...look} />;
-  if (place.kind === 'organization') return <Button {...look} onPress={() => navigation.navigate('Organization')} />;
-  return <Button {...look} onPress={() => navigation.navigate('SetupItem', { list: place.list, id: place.id })} />;
-}
 
 /** What the reader should know before the record itself. */
 export function ManifestAlerts({ view }: { view: ManifestView }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openAction = useContext(OpenAction);
+
+  function goFill(place: FillPlace) {
+    if (place.kind === 'here') openAction(place.action);
+    else if (place.kind === 'organization') navigation.navigate('Organization');
+    else navigation.navigate('SetupItem', { list: place.list, id: place.id });
+  }
+
   return (
     <>
       {view.notices.map(({ tone, text, link }) => (
@@ -31,17 +31,21 @@ export function ManifestAlerts({ view }: { view: ManifestView }) {
         </Notice>
       ))}
       {view.missing.length > 0 && (
-        <Notice title={t('Missing fields')} message={view.missingIntro}>
-          {view.missing.map(({ key, label, place }) =>
-            place ? (
-              <FillButton key={key} label={label} place={place} />
-            ) : (
-              <Text key={key} variant="label" tone="waiting">
-                {label}
-              </Text>
-            ),
-          )}
-        </Notice>
+        <>
+          <Notice title={t('Missing fields')} message={view.missingIntro} />
+          <Card rows>
+            {view.missing.map(({ key, label, ownerName, place }) => (
+              <ListRow
+                key={key}
+                icon="edit-3"
+                tone="waiting"
+                title={label}
+                detail={ownerName}
+                onPress={place && (() => goFill(place))}
+              />
+            ))}
+          </Card>
+        </>
       )}
     </>
   );

@@ -1,4 +1,5 @@
-import type { DialogForm, ReceiptLineForm } from '@waste/frontend';
+import { isSameLine, type ReceiptLineProps } from '@waste/frontend';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button, Card, Icon, Text } from '../../components';
@@ -37,7 +38,7 @@ export function Tick({
   );
 }
 
-export function ReceiptLineCard({ control, line }: { control: DialogForm['control']; line: ReceiptLineForm }) {
+function Line({ control, line }: ReceiptLineProps) {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={line.title}>
@@ -47,7 +48,7 @@ export function ReceiptLineCard({ control, line }: { control: DialogForm['contro
         <Inputs control={control} inputs={line.weight} />
         <Marks marks={line.marks} />
         <Inputs control={control} inputs={line.handling} />
-        {line.treatAllAlike && (
+        {line.canLead && (
           <Button small kind="plain" icon="copy" label={t('Use this treatment for all')} onPress={line.treatAllAlike} />
         )}
         <Inputs control={control} inputs={line.acceptance} />
@@ -55,6 +56,8 @@ export function ReceiptLineCard({ control, line }: { control: DialogForm['contro
     </View>
   );
 }
+
+export const ReceiptLineCard = memo(Line, isSameLine);
 
 const useStyles = makeStyles((colors) => ({
   tick: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 12 },

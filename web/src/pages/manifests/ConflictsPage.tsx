@@ -4,6 +4,7 @@ import { conflictTabs, conflictView, useConflicts, useWording } from '@waste/fro
 import { FiGitMerge } from 'react-icons/fi';
 import { Link } from 'react-router';
 import { DataTable, TwoLines, type Column } from '../../components/DataTable';
+import { ImportDriverFile } from '../../components/ImportDriverFile';
 import { ListCard } from '../../components/ListCard';
 import { Page } from '../../components/Page';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
@@ -58,6 +59,7 @@ export default function ConflictsPage() {
   return (
     <Page
       title={t('Conflicts')}
+      actions={<ImportDriverFile />}
       intro={t("The driver's and the facility's records are always kept. You decide which one stands.")}
     >
       <ListCard

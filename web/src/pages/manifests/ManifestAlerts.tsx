@@ -34,9 +34,10 @@ export function ManifestAlerts({ view }: { view: ManifestView }) {
           <AlertTitle>{t('Missing fields')}</AlertTitle>
           {view.missingIntro}
           <ul style={{ margin: '4px 0 0', paddingLeft: 18 }}>
-            {view.missing.map(({ key, label, place }) => (
-              <li key={key}>{place ? <FillButton label={label} place={place} /> : label}</li>
-            ))}
+            {view.missing.map(({ key, label, ownerName, place }) => {
+              const words = `${label} · ${ownerName}`;
+              return <li key={key}>{place ? <FillButton label={words} place={place} /> : words}</li>;
+            })}
           </ul>
         </Alert>
       )}

@@ -23,6 +23,14 @@ import { AuditPackDialog } from './AuditPackDialog';
 import { Marks } from './parts';
 
 const FILTERS = manifestFilters.keyof().options;
+const FILTER_GRID = {
+  display: 'grid',
+  gridTemplateColumns: { xs: 'repeat(2, minmax(0, 1fr))', md: 'repeat(4, minmax(0, 1fr))' },
+  alignItems: 'end',
+  gap: 1.5,
+  width: '100%',
+  '&& > *': { maxWidth: 'none' },
+};
 
 export default function ManifestsPage() {
   const wording = useWording();
@@ -53,7 +61,7 @@ export default function ManifestsPage() {
     },
   ];
   const filters = (
-    <>
+    <Box sx={FILTER_GRID}>
       <FilterSearch label={t('Number')} {...bind('number')} />
       <FilterSelect label={t('Status')} options={manifestStatusOptions(wording)} {...bind('status')} />
       <FilterSelect
@@ -63,20 +71,19 @@ export default function ManifestsPage() {
         {...bind('attention')}
       />
       <FilterSearch label={t('Waste code')} {...bind('code')} />
-      <Box sx={{ flexBasis: '100%', mt: -1.5 }} />
       {role === 'admin' && <FilterPicker list="generators" label={t('Generator')} {...bind('generatorId')} />}
       {hasSites && <FilterPicker list="sites" label={t('Site')} {...bind('siteId')} />}
       <FilterDate label={t('From')} {...bind('from')} />
       <FilterDate label={t('To')} {...bind('to')} />
+    </Box>
+  );
+  const actions = (
+    <>
       {isFiltered && (
         <Button color="secondary" startIcon={<FiX />} onClick={clear}>
           {t('Clear filters')}
         </Button>
       )}
-    </>
-  );
-  const actions = (
-    <>
       <DownloadButton<'getRegister'> name="getRegister" args={query} fileName="register.csv">
         {t('Register (CSV)')}
       </DownloadButton>

@@ -1,5 +1,6 @@
 import { Box, Button, Card, Checkbox, FormControlLabel } from '@mui/material';
-import type { DialogForm, ReceiptLineForm } from '@waste/frontend';
+import { isSameLine, type ReceiptLineProps } from '@waste/frontend';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiCopy } from 'react-icons/fi';
 import { TwoLines } from '../../components/DataTable';
@@ -7,7 +8,7 @@ import { FieldRow } from '../../components/fields';
 import { Inputs } from './Inputs';
 import { Cluster, Marks } from './parts';
 
-export function ReceiptLine({ control, line }: { control: DialogForm['control']; line: ReceiptLineForm }) {
+function Line({ control, line }: ReceiptLineProps) {
   const { t } = useTranslation();
   const [acceptance, ...rejection] = line.acceptance;
   return (
@@ -28,7 +29,7 @@ export function ReceiptLine({ control, line }: { control: DialogForm['control'];
           <Marks marks={line.marks} />
           <Cluster>
             <Inputs control={control} inputs={[acceptance]} />
-            {line.treatAllAlike && (
+            {line.canLead && (
               <Button size="small" startIcon={<FiCopy />} onClick={line.treatAllAlike} sx={{ ml: 'auto' }}>
                 {t('Use this treatment for all')}
               </Button>
@@ -44,3 +45,5 @@ export function ReceiptLine({ control, line }: { control: DialogForm['control'];
     </Card>
   );
 }
+
+export const ReceiptLine = memo(Line, isSameLine);

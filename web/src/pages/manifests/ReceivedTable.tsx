@@ -18,12 +18,12 @@ export function ReceivedTable({ list, empty }: { list: Rows<Batch>; empty?: { ti
     { heading: t('Waste'), cell: (batch) => <TwoLines main={about(batch).title} detail={about(batch).origin} /> },
     {
       heading: t('Received'),
-      width: 170,
+      width: 150,
       cell: (batch) => <TwoLines main={about(batch).received} detail={format.dateTime(batch.updatedAt)} />,
     },
     {
       heading: t('Status'),
-      width: '25%',
+      width: '20%',
       cell: (batch) => (
         <Marks marks={about(batch).marks}>
           <StatusChip status={batch.status} />
@@ -33,7 +33,7 @@ export function ReceivedTable({ list, empty }: { list: Rows<Batch>; empty?: { ti
     {
       heading: t('Actions'),
       hideHeading: true,
-      width: 350,
+      width: 335,
       align: 'right',
       cell: (batch) => (
         <Cluster end>
