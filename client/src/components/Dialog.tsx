@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { RevealContext } from '../hooks/useRevealErrors';
 import { GUTTER, makeStyles } from '../styles/theme';
 import { Text } from './Text';
 
@@ -42,7 +43,8 @@ export function Dialog({ title, message, onClose, scrollEnabled, children }: Pro
                 </Text>
                 {!!message && <Text style={styles.message}>{message}</Text>}
               </View>
-              {children}
+              {/* The screen beneath must not scroll to a field of the dialog. */}
+              <RevealContext value={null}>{children}</RevealContext>
             </ScrollView>
           </View>
         </SafeAreaView>

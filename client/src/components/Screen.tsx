@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { RevealContext, useRevealErrors } from '../hooks/useRevealErrors';
 import { COLUMN, GUTTER, makeStyles } from '../styles/theme';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 
@@ -25,25 +26,33 @@ export function Screen({ children, footer, onRefresh, scroll = true, scrollEnabl
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const scrollView = useRef<ScrollView>(null);
+  const frame = useRef<View>(null);
+  const { reveal, onScroll } = useRevealErrors(scrollView, frame);
+  useImperativeHandle(scrollRef, () => scrollView.current as ScrollView);
   // The tab bar and the keyboard each cover the home bar already.
   const paddingBottom = useKeyboardShown() || inTab ? 0 : bottom;
 
   return (
     <View style={[styles.screen, !footer && { paddingBottom }]}>
       <ScreenHeader inTab={inTab} {...header} />
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          scrollEnabled={scrollEnabled}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.screen}>{children}</View>
-      )}
+      <View ref={frame} style={styles.screen}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollView}
+            scrollEnabled={scrollEnabled}
+            onScroll={onScroll}
+            scrollEventThrottle={100}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
       {!!footer && (
         <View style={[styles.footer, { paddingBottom }]}>
           <View style={styles.footerContent}>{footer}</View>

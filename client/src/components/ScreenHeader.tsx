@@ -59,7 +59,9 @@ export function ScreenHeader({ inTab, title, subtitle, actions, live }: HeaderPr
           role="heading"
           aria-level={1}
           variant={inTab ? 'title' : 'heading'}
-          numberOfLines={2}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -40,8 +40,13 @@ export function Segmented<Value extends string>({ label, options, value, onChang
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  track: { flexDirection: 'row', backgroundColor: colors.tones.neutral.tint, borderRadius: RADIUS.field, padding: 3 },
+const useStyles = makeStyles((colors, isDark) => ({
+  track: {
+    flexDirection: 'row',
+    backgroundColor: isDark ? colors.field : colors.border,
+    borderRadius: RADIUS.field,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -51,6 +56,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.field - 3,
     justifyContent: 'center',
   },
-  chosen: { backgroundColor: colors.card },
+  chosen: { backgroundColor: isDark ? colors.border : colors.card },
   otherText: { color: colors.tones.neutral.text, fontWeight: '500' },
 }));

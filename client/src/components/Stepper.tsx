@@ -2,7 +2,7 @@ import type { Tone } from '@waste/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles, useColors } from '../styles/theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 export interface Step {
@@ -11,9 +11,11 @@ export interface Step {
   state: 'done' | 'current' | 'awaited' | 'ahead';
   /** The colour of a current step. */
   tone?: Tone;
+  /** In place of its number and its tick. */
+  icon?: IconName;
 }
 
-/** With more steps than this, labels do not fit side by side, and only the current one is named. */
+/** With more steps than this, labels do not fit side by side, and only a screen reader gets them. */
 const MOST_LABELS = 4;
 
 export function Stepper({ steps }: { steps: readonly Step[] }) {
@@ -31,8 +33,9 @@ export function Stepper({ steps }: { steps: readonly Step[] }) {
 
   return (
     <View role="list" style={styles.steps}>
-      {steps.map(({ label, state, tone = 'done' }, index) => {
+      {steps.map(({ label, state, tone = 'done', icon }, index) => {
         const { tint, solid, text } = colors.tones[tone];
+        const ink = state === 'done' ? colors.onAction : state === 'current' ? text : colors.secondText;
         const reached = state !== 'ahead';
         return (
           <View
@@ -51,10 +54,10 @@ export function Stepper({ steps }: { steps: readonly Step[] }) {
                   state === 'current' && { backgroundColor: tint, borderColor: solid },
                 ]}
               >
-                {state === 'done' ? (
-                  <Icon name="check" size={15} color={colors.onAction} />
+                {icon || state === 'done' ? (
+                  <Icon name={icon ?? 'check'} size={15} color={ink} />
                 ) : (
-                  <Text variant="caption" allowFontScaling={false} style={[styles.number, reached && { color: text }]}>
+                  <Text variant="caption" allowFontScaling={false} style={[styles.number, { color: ink }]}>
                     {index + 1}
                   </Text>
                 )}
@@ -83,9 +86,9 @@ const useStyles = makeStyles((colors) => ({
   passed: { backgroundColor: colors.brand },
   hidden: { opacity: 0 },
   dot: {
-    width: 28,
-    height: 28,
-    borderRadius: 14,
+    width: 32,
+    height: 32,
+    borderRadius: 16,
     borderWidth: 2,
     borderColor: colors.border,
     backgroundColor: colors.card,

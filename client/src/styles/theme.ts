@@ -15,9 +15,11 @@ export const useIsDark = () => useColorScheme() === 'dark';
 export const useColors = (): Palette => (useIsDark() ? palettes.dark : palettes.light);
 
 /** A component's style sheet, made once for light and once for dark. */
-export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(describe: (colors: Palette) => Styles) {
-  const light = StyleSheet.create(describe(palettes.light));
-  const dark = StyleSheet.create(describe(palettes.dark));
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (colors: Palette, isDark: boolean) => Styles,
+) {
+  const light = StyleSheet.create(describe(palettes.light, false));
+  const dark = StyleSheet.create(describe(palettes.dark, true));
   return function useStyles(): Styles {
     return useIsDark() ? dark : light;
   };

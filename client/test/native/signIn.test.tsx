@@ -106,10 +106,12 @@ test('a mailed link signs in, once', async () => {
   const { customer } = await server.createCompany();
   await openApp(server, null);
   await type('E-mail', customer.user.email);
-  const mailedToken = await server.awaitLink(customer.user.email, 'magic');
   await press('No password? Send me a link');
   await screen.findByText('Check your mail');
-  const link = appLink('magic', await mailedToken());
+  const link = appLink(
+    'magic',
+    await waitFor(async () => /magic\?token=([\w-]+)/.exec((await server.mails()).join())[1]),
+  );
 
   phone.openLink(link);
   await screen.findByText('Sign in with your link');

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RevealContext } from '../../hooks/useRevealErrors';
 import { FIELD_HEIGHT, makeStyles, RADIUS } from '../../styles/theme';
 import { Text } from '../Text';
 
@@ -18,8 +19,15 @@ export interface FrameProps {
 export function FieldFrame({ label, hint, error, hideLabel, children }: FrameProps & { children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  const isWrong = !!error;
+  useEffect(() => {
+    if (isWrong && frame.current) reveal?.(frame.current);
+  }, [isWrong, reveal]);
+
   return (
-    <View style={styles.frame}>
+    <View ref={frame} style={styles.frame}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {!!error && (

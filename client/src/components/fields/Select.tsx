@@ -128,7 +128,7 @@ export function Select({
         searchable={!!remote || options.length >= SEARCH_FROM}
         disableLocalSearch={!!remote}
         onChangeSearchText={remote?.onSearch}
-        searchPlaceholder={t('Search')}
+        searchPlaceholder={`${t('Search')} · ${frame.label}`}
         searchPlaceholderTextColor={colors.secondText}
         searchTextInputProps={{ 'aria-label': t('Search'), autoCorrect: false, maxLength: 100 }}
         searchContainerStyle={styles.head}
@@ -157,10 +157,11 @@ const useStyles = makeStyles((colors) => ({
   small: { minHeight: TOUCH, gap: 0, paddingHorizontal: 12, borderWidth: 1 },
   smallText: { fontSize: 14, fontWeight: '600' },
   sheet: { flex: 1, backgroundColor: colors.page },
-  head: { paddingLeft: GUTTER, paddingRight: 9, paddingVertical: 10, borderBottomColor: colors.border },
-  title: { fontSize: 18, fontWeight: '800', color: colors.text },
+  head: { borderBottomColor: colors.border },
+  title: { marginLeft: 10, fontSize: 18, fontWeight: '800', color: colors.text },
   search: {
     minWidth: 0,
+    marginLeft: 10,
     minHeight: TOUCH,
     paddingHorizontal: 14,
     fontSize: 16,

@@ -34,7 +34,7 @@ function NotificationCard({ notification, onPress }: { notification: Notificatio
     <Card onPress={onPress} style={styles.card}>
       <IconSquare icon={icon} tone={unread ? tone : 'neutral'} />
       <View style={styles.words}>
-        <Text style={unread && styles.unread}>{format.phrase(notification.phrase)}</Text>
+        <Text style={!unread && styles.read}>{format.phrase(notification.phrase)}</Text>
         <Text variant="caption">{format.dateTime(notification.createdAt)}</Text>
       </View>
       {unread && <View role="img" aria-label={t('Unread')} style={styles.dot} />}
@@ -82,6 +82,6 @@ export function NotificationsScreen() {
 const useStyles = makeStyles((colors) => ({
   card: { flexDirection: 'row', gap: 12, padding: 14 },
   words: { flex: 1, gap: 2 },
-  unread: { fontWeight: '700' },
+  read: { color: colors.secondText },
   dot: { width: 9, height: 9, marginTop: 6, borderRadius: 5, backgroundColor: colors.action },
 }));

@@ -1,8 +1,9 @@
 import type { BatchDetail, PickupRequest } from '@waste/core';
 import { useRequestActions, useSettleRejection, type Outcome } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, Notice, toast, useDialog } from '../../components';
+import { Button, IconButton, Notice, Row, toast, useDialog } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
+import { makeStyles, useColors } from '../../styles/theme';
 
 async function told<Data>(write: Promise<Outcome<Data>>, saved: string): Promise<Outcome<Data>> {
   const outcome = await write;
@@ -12,6 +13,8 @@ async function told<Data>(write: Promise<Outcome<Data>>, saved: string): Promise
 
 export function RequestActions({ request }: { request: PickupRequest }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
   const navigation = useAppNavigation();
   const dialog = useDialog();
   const { canEdit, canCancel, remove, cancel } = useRequestActions(request);
@@ -40,17 +43,22 @@ export function RequestActions({ request }: { request: PickupRequest }) {
   }
 
   return (
-    <Card rows>
+    <Row>
       {canEdit && (
-        <ListRow
+        <Button
+          small
+          kind="secondary"
           icon="edit-2"
-          title={t('Edit request')}
+          label={t('Edit')}
           onPress={() => navigation.navigate('Request', { id: request.id })}
+          style={styles.action}
         />
       )}
-      {canCancel && <ListRow icon="slash" tone="waiting" title={t('Cancel pickup')} onPress={askToCancel} />}
-      {canEdit && <ListRow icon="trash-2" tone="refused" title={t('Delete request')} onPress={askToDelete} />}
-    </Card>
+      {canCancel && (
+        <Button small kind="neutral" label={t('Cancel pickup')} onPress={askToCancel} style={styles.action} />
+      )}
+      {canEdit && <IconButton icon="trash-2" label={t('Delete request')} color={colors.danger} onPress={askToDelete} />}
+    </Row>
   );
 }
 
@@ -79,3 +87,5 @@ export function RejectionNotice({ batch }: { batch: BatchDetail }) {
     </Notice>
   );
 }
+
+const useStyles = makeStyles(() => ({ action: { flexGrow: 1, flexShrink: 1 } }));

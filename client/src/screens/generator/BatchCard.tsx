@@ -14,7 +14,7 @@ export function BatchTags({ batch }: { batch: Batch }) {
       <Tag label={batchQuantity(batch, format, t)} />
       {!!batch.wasteCode && <Tag label={batch.wasteCode} />}
       {batch.hazardous && <Tag tone="waiting" icon="alert-triangle" label={t('Hazardous')} />}
-      {batch.rejectionOpen && <Tag tone="refused" icon="alert-circle" label={t('Rejected waste to place')} />}
+      {batch.rejectionOpen && <Tag tone="refused" icon="alert-circle" label={t('Rejection open')} />}
     </Row>
   );
 }

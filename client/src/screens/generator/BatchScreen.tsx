@@ -3,23 +3,17 @@ import { useBatchView, useRead } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Fact, IconLine, ListRow, Loaded, Screen, Section, StatusChip, Stepper, Text } from '../../components';
-import { MapView } from '../../components/MapView';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { RejectionNotice, RequestActions } from './BatchActions';
 import { BatchTags } from './BatchCard';
+import { EVENT_ICONS } from './eventLooks';
 import { Timeline } from './Timeline';
 
 function Detail({ batch }: { batch: BatchDetail }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { headline, steps, facts, timeline, points } = useBatchView(batch);
+  const { headline, steps, facts, timeline } = useBatchView(batch);
   const { manifestId, manifestNumber, manifestStatus } = batch;
-  const pins = points.map(({ label, detail, ...point }, i) => ({
-    ...point,
-    title: label,
-    subtitle: detail,
-    label: `${i + 1}`,
-  }));
 
   return (
     <>
@@ -28,10 +22,11 @@ function Detail({ batch }: { batch: BatchDetail }) {
         <Text variant="heading" aria-live="polite">
           {headline}
         </Text>
-        <Stepper steps={steps} />
+        <Stepper steps={steps.map((step) => ({ ...step, icon: EVENT_ICONS[step.status] }))} />
         <IconLine icon="map-pin">{batch.siteName}</IconLine>
         <BatchTags batch={batch} />
       </Card>
+      <RequestActions request={batch.request} />
       <RejectionNotice batch={batch} />
       {manifestId && (
         <Card rows>
@@ -53,11 +48,6 @@ function Detail({ batch }: { batch: BatchDetail }) {
       <Section title={t('Timeline')}>
         <Timeline entries={timeline} />
       </Section>
-      {pins.length > 0 && (
-        <Section title={t('On the map')}>
-          <MapView pins={pins} height={200} />
-        </Section>
-      )}
       <Section title={t('Details')}>
         <Card>
           <Fact label={t('Waste type')} value={batch.wasteName} />
@@ -66,7 +56,6 @@ function Detail({ batch }: { batch: BatchDetail }) {
           ))}
         </Card>
       </Section>
-      <RequestActions request={batch.request} />
     </>
   );
 }

@@ -1,36 +1,22 @@
-import type { EventType } from '@waste/core';
 import type { TimelineEntry } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, IconLine, Row, Tag, Text, type IconName } from '../../components';
+import { Card, Icon, IconLine, Row, Tag, Text } from '../../components';
 import { makeStyles, useColors } from '../../styles/theme';
+import { MapView } from '../../components/MapView';
+import { coordinates, EVENT_ICONS, pinsOf } from './eventLooks';
 import { EventPhotos } from './EventPhotos';
 
-const ICONS: Record<EventType, IconName> = {
-  requested: 'plus',
-  scheduled: 'calendar',
-  unscheduled: 'rotate-ccw',
-  skipped: 'slash',
-  cancelled: 'x',
-  collected: 'package',
-  in_transit: 'truck',
-  received: 'download',
-  set_aside: 'archive',
-  rejected: 'x-octagon',
-  disposed: 'check',
-  rejection_settled: 'corner-up-right',
-  corrected: 'edit-3',
-};
-
-function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }) {
+function Entry({ entry, pin, isLast }: { entry: TimelineEntry; pin?: { id: string; label: string }; isLast: boolean }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { tint, text } = useColors().tones[entry.tone];
-  const { point, photos, photoNote, arrivedNote } = entry;
+  const { photos, photoNote, arrivedNote } = entry;
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <View style={[styles.dot, { backgroundColor: tint }]}>
-          <Icon name={ICONS[entry.type]} size={15} color={text} />
+          <Icon name={EVENT_ICONS[entry.type]} size={15} color={text} />
         </View>
         {!isLast && <View style={styles.line} />}
       </View>
@@ -44,7 +30,11 @@ function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }) {
         {entry.lines.map((line, i) => (
           <Text key={i}>{line}</Text>
         ))}
-        {point && <IconLine icon="map-pin">{`${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`}</IconLine>}
+        {pin && (
+          <Text variant="caption" selectable>
+            {t('Map point {{number}}: {{coordinates}}', { number: pin.label, coordinates: pin.id })}
+          </Text>
+        )}
         {photos.length > 0 && <EventPhotos photos={photos} />}
         {photoNote && <IconLine icon="camera">{photoNote}</IconLine>}
         {arrivedNote && <IconLine icon="upload-cloud">{arrivedNote}</IconLine>}
@@ -62,14 +52,23 @@ function Entry({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }) {
 
 export function Timeline({ entries }: { entries: TimelineEntry[] }) {
   const { t } = useTranslation();
+  const pins = pinsOf(entries);
   return (
-    <Card>
-      <View role="list" aria-label={t('Timeline')}>
-        {entries.map((entry, i) => (
-          <Entry key={entry.id} entry={entry} isLast={i === entries.length - 1} />
-        ))}
-      </View>
-    </Card>
+    <>
+      <Card>
+        <View role="list" aria-label={t('Timeline')}>
+          {entries.map((entry, i) => (
+            <Entry
+              key={entry.id}
+              entry={entry}
+              pin={entry.point ? pins.get(coordinates(entry.point)) : undefined}
+              isLast={i === entries.length - 1}
+            />
+          ))}
+        </View>
+      </Card>
+      <MapView hideList pins={[...pins.values()]} height={200} />
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 // Runs outside Jest, and lends the real server and its test helpers to `server.ts` over IPC.
-import { nextMailTo, tokenIn } from '../../../../server/test/mailbox';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { createCompany } from '../../../../server/test/support/company';
 import { startServer } from '../../../../server/test/support/server';
 
@@ -18,14 +19,14 @@ process.on('message', async ({ id, target, args }) => {
 });
 process.on('disconnect', () => server.close().finally(() => process.exit()));
 
-/** Call it before the mail is sent. The function that it returns gives the link's token. */
-function awaitLink(email, kind) {
-  const mail = nextMailTo(server, email, kind);
-  return async () => tokenIn(await mail());
+/** The text of every mail that the server has written. */
+function mails() {
+  const folder = path.join(server.context.config.dataDir, 'mail');
+  return readdirSync(folder).map((name) => readFileSync(path.join(folder, name), 'utf8'));
 }
 
 const { context, close, ...rest } = server;
 process.send({
   id: 0,
-  result: pack({ ...rest, awaitLink, createCompany: (given) => createCompany(server, given ?? {}) }),
+  result: pack({ ...rest, mails, createCompany: (given) => createCompany(server, given ?? {}) }),
 });
