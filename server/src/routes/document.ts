@@ -1,3 +1,13 @@
+import { exportManifest, getAuditPack, getManifestPdf, getRegister } from '../controllers/document';
 import type { Handlers } from '../controllers/handler';
+import { getAuditPackSize } from '../services/documents/auditPack';
+import { verifyManifest } from '../services/verify/publicCheck';
 
-export const documentRoutes = {} satisfies Handlers;
+export const documentRoutes = {
+  getManifestPdf,
+  exportManifest,
+  getRegister,
+  getAuditPack,
+  getAuditPackSize,
+  verifyManifest,
+} satisfies Handlers;

@@ -1,0 +1,76 @@
+import type { Call, Caller, Context } from '../../context';
+import type { ManifestRow } from '../../db/tables/records';
+import { ApiError, found } from '../../errors';
+import { findManifest } from '../../models/manifests';
+import { findRow, getRow, saveChanges } from '../../models/rows';
+import { renderManifestPdf } from '../../pdf';
+import { manifestDetail } from '../manifests/detail';
+import { readIntact } from '../verify/files';
+import { write } from '../write';
+
+/** The action of the audit row that holds a stored PDF's key. */
+export const STORE_PDF = 'storePdf';
+
+const theServer = (orgId: string): Caller => ({
+  id: 'server',
+  orgId,
+  role: 'admin',
+  name: 'Server',
+  generatorId: null,
+  facilityId: null,
+});
+
+async function draw(context: Context, row: ManifestRow): Promise<Buffer> {
+  const manifest = await manifestDetail(context, row, null);
+  const { logoPath } = manifest.organization;
+  // A lost logo must not keep a record from its readers. The check of the records reports it.
+  return renderManifestPdf(manifest, logoPath ? await readIntact(context.files, logoPath) : null);
+}
+
+async function store(context: Context, row: ManifestRow): Promise<string> {
+  const drawn = await context.files.put(await draw(context, row), 'pdf');
+  const call = { context, name: STORE_PDF, caller: theServer(row.orgId), id: row.id, body: undefined };
+  const { pdfPath } = await write(call, async (tx) => {
+    // Read under the organisation's lock, so that the first PDF to be stored stays the only one.
+    const current = await getRow(tx.db, 'manifests', row.id);
+    if (current.pdfPath) return { pdfPath: current.pdfPath };
+    await saveChanges(tx.db, 'manifests', current, { pdfPath: drawn });
+    tx.detail.pdfPath = drawn;
+    return { pdfPath: drawn };
+  });
+  return pdfPath;
+}
+
+const storing = new Map<string, Promise<string>>();
+
+/** A download often comes while the closing write's own PDF is being stored, and then waits for that one. */
+function storeOnce(context: Context, row: ManifestRow): Promise<string> {
+  const underWay = storing.get(row.id) ?? store(context, row).finally(() => storing.delete(row.id));
+  storing.set(row.id, underWay);
+  return underWay;
+}
+
+/** Call it after the closing write has committed. If it never runs, the first download stores the PDF. */
+export async function storeClosedPdf(context: Context, orgId: string, manifestId: string): Promise<void> {
+  const row = await findRow(context.db, 'manifests', { id: manifestId, orgId, status: 'closed' });
+  if (row && !row.pdfPath) await storeOnce(context, row);
+}
+
+/** A closed manifest's stored PDF, or null if that file is damaged. Any other is drawn as it stands. */
+export async function pdfOf(context: Context, row: ManifestRow): Promise<Buffer | null> {
+  if (row.status !== 'closed') return draw(context, row);
+  return readIntact(context.files, row.pdfPath ?? (await storeOnce(context, row)));
+}
+
+/** Safe in a header and in an archive: a number holds only letters, digits and hyphens. */
+export const fileNameOf = (row: ManifestRow): string => row.number ?? `${row.status}-${row.id}`;
+
+export async function manifestPdf({ context, caller, id }: Call<'getManifestPdf'>) {
+  const row = found(await findManifest(context.db, caller, id));
+  const content = await pdfOf(context, row);
+  if (!content) {
+    context.log.error({ manifestId: row.id, file: row.pdfPath }, 'A stored PDF is missing or altered');
+    throw new ApiError(500, 'file_damaged', 'The stored PDF is missing or altered. It must be restored from a backup');
+  }
+  return { name: `${fileNameOf(row)}.pdf`, content };
+}

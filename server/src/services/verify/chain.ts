@@ -1,0 +1,118 @@
+import type { Db } from '../../db/tables';
+import { fromJson } from '../../db/tables/columns';
+import type { AuditedFact, AuditRow } from '../../db/tables/records';
+import type { OrganizationRow } from '../../db/tables/setup';
+import { hashRow } from '../../hashing';
+import { findRows } from '../../models/rows';
+import { auditPages, idsAfter } from '../../models/verification';
+import { STORE_PDF } from '../documents/pdf';
+import { groupBy } from '../lists';
+import { problemsIn, type Report } from './damage';
+
+/** What the chain vouches for: the rows that are never updated, and each closed manifest's stored PDF. */
+export type Kind = AuditedFact[0] | 'pdfs';
+export const KINDS = Object.keys({
+  revisions: true,
+  routeVersions: true,
+  departures: true,
+  events: true,
+  photos: true,
+  signatures: true,
+  seals: true,
+  additions: true,
+  pdfs: true,
+} satisfies Record<Kind, true>) as Kind[];
+
+type Claim = [kind: Kind, id: string, hash: string | null];
+
+const IDS_PER_QUERY = 500;
+const IDS_PER_SEARCH = 100_000;
+
+/** Empty for a row too damaged to read, which its own hash then reports. */
+function claimsOf(row: AuditRow): Claim[] {
+  const claims: Claim[] = [];
+  problemsIn(() => {
+    const pdfPath: unknown = row.action === STORE_PDF && JSON.parse(row.detail).pdfPath;
+    if (typeof pdfPath === 'string') claims.push(['pdfs', row.targetId, pdfPath]);
+    for (const fact of fromJson(row.facts)) if (KINDS.includes(fact[0])) claims.push(fact);
+    return [];
+  });
+  return claims;
+}
+
+async function storedHashes(db: Db, kind: Kind, orgId: string, ids: string[]): Promise<Map<string, string>> {
+  const hashes = new Map<string, string>();
+  for (let i = 0; i < ids.length; i += IDS_PER_QUERY) {
+    const id = ids.slice(i, i + IDS_PER_QUERY);
+    const rows =
+      kind === 'pdfs'
+        ? (await findRows(db, 'manifests', { id })).map((row) => ({ row, hash: row.pdfPath }))
+        : (await findRows(db, kind, { id })).map((row) => ({ row, hash: hashRow(row) }));
+    for (const { row, hash } of rows) if (hash && row.orgId === orgId) hashes.set(row.id, hash);
+  }
+  return hashes;
+}
+
+/**
+ * Follows an organisation's chain from its head back to its start, and checks each row that it vouches for.
+ * Going backwards meets a deletion before the row that it deleted. Returns how many rows of each kind were found.
+ */
+export async function checkChain(db: Db, organization: OrganizationRow, report: Report) {
+  const orgId = organization.id;
+  const found = new Map<Kind, number>();
+  const deleted = new Set<string>();
+  let due: { seq: number; hash: string | null } = { seq: organization.auditSeq, hash: organization.auditHash };
+  const broken = (id: number | string, problem: string) => report({ orgId, kind: 'audit', id: String(id), problem });
+  const lacks = (first: number) => broken(first === due.seq ? first : `${first} to ${due.seq}`, 'is missing');
+
+  for await (const rows of auditPages(db, orgId)) {
+    for (const { hash, ...entry } of rows) {
+      if (entry.seq > due.seq) {
+        broken(entry.seq, "lies beyond the chain's head");
+        continue;
+      }
+      if (entry.seq < due.seq) lacks(entry.seq + 1);
+      const intact = hashRow(entry) === hash;
+      if (!intact) broken(entry.seq, 'was altered');
+      else if (entry.seq === due.seq && due.hash !== null && hash !== due.hash)
+        broken(entry.seq, 'is not the entry that the chain names');
+      due = { seq: entry.seq - 1, hash: intact ? entry.previousHash : null };
+    }
+
+    const standing = rows.flatMap(claimsOf).filter(([kind, id, hash]) => {
+      if (hash === null) deleted.add(kind + id);
+      return hash !== null && !deleted.delete(kind + id);
+    });
+    for (const [kind, claims] of groupBy(standing, ([kind]) => kind)) {
+      const stored = await storedHashes(
+        db,
+        kind,
+        orgId,
+        claims.map(([, id]) => id),
+      );
+      found.set(kind, (found.get(kind) ?? 0) + stored.size);
+      for (const [, id, hash] of claims)
+        if (stored.get(id) !== hash)
+          report({ orgId, kind, id, problem: stored.has(id) ? 'was altered' : 'is missing' });
+    }
+  }
+  if (due.seq > 0) lacks(1);
+  return found;
+}
+
+/** Names the rows that no write made. It reads the whole chain again, so call it only when the counts differ. */
+export async function findStrays(db: Db, orgId: string, kind: Kind, report: Report): Promise<void> {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const ids: string[] = await idsAfter(db, kind, orgId, after, IDS_PER_SEARCH);
+    const strays = new Set(ids);
+    const deleted = new Set<string>();
+    for await (const rows of auditPages(db, orgId)) {
+      for (const [, id, hash] of rows.flatMap(claimsOf).filter((claim) => claim[0] === kind)) {
+        if (hash === null) deleted.add(id);
+        else if (!deleted.delete(id)) strays.delete(id);
+      }
+    }
+    for (const id of strays) report({ orgId, kind, id, problem: 'is not in the audit chain' });
+    after = ids.length === IDS_PER_SEARCH ? ids.at(-1) : undefined;
+  }
+}

@@ -1,0 +1,63 @@
+import type { Db } from '../../db/tables';
+import type { BatchRow } from '../../db/tables/records';
+import { findRows } from '../../models/rows';
+import { sequencesOfYear } from '../../models/verification';
+import { derivedColumns } from '../batches/settle';
+import { groupBy } from '../lists';
+import { differences, problemsIn, type Report } from './damage';
+
+/** A batch holds nothing but what its events say. */
+export async function checkBatches(db: Db, batches: BatchRow[], report: Report): Promise<void> {
+  const events = groupBy(
+    await findRows(db, 'events', { batchId: batches.map((batch) => batch.id) }, 'position'),
+    (event) => event.batchId,
+  );
+  for (const batch of batches) {
+    const problems = problemsIn(() => {
+      const own = events.get(batch.id) ?? [];
+      const wrong = differences(batch, derivedColumns(batch, own));
+      return [
+        own.length === 0 && 'has no events',
+        wrong.length > 0 && `differs from its events in ${wrong.join(', ')}`,
+      ];
+    });
+    for (const problem of problems) report({ orgId: batch.orgId, kind: 'batches', id: batch.id, problem });
+  }
+}
+
+/** A Setup record, or an organisation, is its latest revision. */
+export async function checkRevised(
+  db: Db,
+  kind: string,
+  records: { id: string; orgId: string; read(): object }[],
+  report: Report,
+): Promise<void> {
+  const rows = await findRows(db, 'revisions', { recordId: records.map((record) => record.id) }, 'seq');
+  const latest = new Map(rows.map((revision) => [revision.recordId, revision.record]));
+  for (const { id, orgId, read } of records) {
+    const problems = problemsIn(() => {
+      const revision = latest.get(id);
+      if (revision === undefined) return ['is not in the audit chain'];
+      const wrong = differences(JSON.parse(revision), read());
+      return [wrong.length > 0 && `differs from its last audited edit in ${wrong.join(', ')}`];
+    });
+    for (const problem of problems) report({ orgId, kind, id, problem });
+  }
+}
+
+const NUMBERS_PER_QUERY = 5000;
+
+/** Every number that a year's counter has given is on a manifest. */
+export async function checkNumbers(db: Db, orgId: string, report: Report): Promise<void> {
+  for (const { name, value } of await findRows(db, 'counters', { orgId })) {
+    const year = /^manifest (\d{4})$/.exec(name)?.[1];
+    for (let first = 1; year && first <= value; first += NUMBERS_PER_QUERY) {
+      const last = Math.min(first + NUMBERS_PER_QUERY - 1, value);
+      const used = new Set(await sequencesOfYear(db, orgId, year, first, last));
+      for (let sequence = first; sequence <= last; sequence++) {
+        const id = `${year}-${String(sequence).padStart(6, '0')}`;
+        if (!used.has(sequence)) report({ orgId, kind: 'numbers', id, problem: 'was given, but no manifest has it' });
+      }
+    }
+  }
+}

@@ -1,0 +1,225 @@
+import {
+  findProfile,
+  localDate,
+  manifestStatus,
+  toManifestLine,
+  type ManifestContent,
+  type ManifestLine,
+} from '@waste/core';
+import type { Db } from '../../db/tables';
+import { bit, fromJson, toJson } from '../../db/tables/columns';
+import type {
+  BatchRow,
+  CorrectionRow,
+  EventRow,
+  LineRow,
+  ManifestRow,
+  SealRow,
+  SignatureRow,
+} from '../../db/tables/records';
+import { sha256 } from '../../hashing';
+import { findRows } from '../../models/rows';
+import { stateOf } from '../batches/settle';
+import { byId, distinct, entry, groupBy } from '../lists';
+import { signatureHash } from '../signatures/record';
+import { SIGNATURE_COLUMN } from '../signatures/roles';
+import { differences, problemsIn, type Report } from './damage';
+
+interface Evidence {
+  row: ManifestRow;
+  seals: Partial<Record<SealRow['stage'], SealRow['content']>>;
+  lines: LineRow[];
+  corrections: CorrectionRow[];
+  additionCount: number;
+  batches: Map<string, BatchRow>;
+  signatures: Map<string, SignatureRow>;
+  correctedEvents: Map<string, EventRow[]>;
+}
+
+const signatureIdsOf = (line: LineRow) => Object.values(SIGNATURE_COLUMN).flatMap((column) => line[column] ?? []);
+
+function statusFromFacts({ row, seals, lines, batches }: Evidence): ManifestRow['status'] {
+  if (seals.void || seals.closed) return seals.void ? 'void' : 'closed';
+  if (!seals.issued) return 'draft';
+  return manifestStatus({
+    voided: false,
+    missing: fromJson(row.missingFields).map((field) => field.stage),
+    lines: lines.map((line) => ({
+      status: batches.get(line.batchId ?? '')?.status ?? null,
+      signedBy: {
+        generator: !!line.generatorSignatureId,
+        transporter: !!line.transporterSignatureId,
+        receiver: !!line.receiverSignatureId,
+      },
+    })),
+  });
+}
+
+/** The columns that lists and searches show, as the seals say that they must be. */
+function columnsFromFacts(evidence: Evidence, content: ManifestContent | null): Partial<ManifestRow> {
+  const { seals, additionCount } = evidence;
+  const hashed = seals.closed ?? seals.issued;
+  const always = {
+    status: statusFromFacts(evidence),
+    contentHash: hashed ? sha256(hashed) : null,
+    number: content?.number ?? null,
+    issuedAt: content?.issuedAt ?? null,
+    closedAt: content?.closedAt ?? null,
+    voided: toJson(content?.voided ?? null),
+    additionCount,
+  };
+  if (!content?.number || !content.issuedAt) return always;
+  const { generator, vehicle, facility, organization, lines } = content;
+  return {
+    ...always,
+    orgId: organization.id,
+    sequence: Number(content.number.split('-').at(-1)),
+    date: localDate(content.issuedAt, organization.timeZone),
+    generatorId: generator.id,
+    generatorName: generator.legalName,
+    vehicleId: vehicle.id,
+    plate: vehicle.plate,
+    facilityId: facility.id,
+    facilityName: facility.name,
+    driverName: content.driverName,
+    lineCount: lines.length,
+    hazardous: bit(lines.some((line) => line.wasteType.hazardous)),
+    ...(seals.closed && {
+      officialNumber: content.fields.officialNumber ?? null,
+      varianceFlag: bit(lines.some((line) => line.varianceFlag)),
+      discrepancyFlag: bit(lines.some((line) => line.discrepancyFlag)),
+    }),
+  };
+}
+
+const SEALED_AT_ISSUE = ['qtyCollected', 'unit', 'densityKgPerM3', 'collectedAt'] as const;
+const SEALED_AT_CLOSE = [
+  ...SEALED_AT_ISSUE,
+  'qtyReceived',
+  'unitReceived',
+  'receivedAt',
+  'qtyRejected',
+  'treatment',
+] as const;
+
+function lineProblems({ row, seals, lines, batches }: Evidence, content: ManifestContent): (string | false)[] {
+  const profile = findProfile(content.organization.regulatoryProfile, content.profileVersion);
+  const listed = distinct(lines.map((line) => line.batchId))
+    .sort()
+    .join();
+  const sealedLine = (line: ManifestLine, i: number) => {
+    const batch = entry(batches, line.batchId);
+    const now = toManifestLine(profile, line, stateOf(batch));
+    const wrong = (seals.closed ? SEALED_AT_CLOSE : SEALED_AT_ISSUE).filter((key) => now[key] !== line[key]);
+    return [
+      wrong.length > 0 && `line ${i + 1} differs from its batch in ${wrong.join(', ')}`,
+      !seals.void && batch.manifestId !== row.id && `line ${i + 1}'s batch names another manifest`,
+    ];
+  };
+  return [
+    listed !==
+      content.lines
+        .map((line) => line.batchId)
+        .sort()
+        .join() && 'has other lines than were sealed',
+    ...content.lines.flatMap(sealedLine),
+  ];
+}
+
+function signatureProblems({ seals, lines, signatures }: Evidence, content: ManifestContent): (string | false)[] {
+  const linked = lines.flatMap(signatureIdsOf);
+  const sealed = content.signatures.map(({ id, hash, batchIds }) => {
+    const stored = signatures.get(id);
+    // While it is open, the choice of a second receipt can put that receipt's signature in place of the first.
+    if (!seals.closed && !seals.void && !stored) return false;
+    const covered = distinct(lines.filter((line) => signatureIdsOf(line).includes(id)).map((line) => line.batchId));
+    const holds =
+      stored &&
+      signatureHash(stored) === hash &&
+      (!seals.closed || covered.sort().join() === batchIds.toSorted().join());
+    return !holds && `signature ${id} is not the one that was sealed`;
+  });
+  const added = seals.closed && linked.some((id) => !content.signatures.some((signature) => signature.id === id));
+  return [...sealed, !!added && 'has a signature that was not sealed'];
+}
+
+/** The register uses a manifest's accepted corrections, so each must be the one that its batch's events record. */
+function correctionProblem({ seals, lines, corrections, correctedEvents }: Evidence): string | false {
+  const accepted = corrections
+    .filter((correction) => correction.status === 'accepted')
+    .map(({ batchId, field, oldValue, newValue, reason, deciderName, decidedAt }) => [
+      batchId,
+      field,
+      oldValue,
+      newValue,
+      reason,
+      deciderName,
+      decidedAt,
+    ]);
+  const events = seals.closed ? lines.flatMap((line) => correctedEvents.get(line.batchId ?? '') ?? []) : [];
+  const recorded = events.map(({ batchId, details, note, actorName, recordedAt }) => {
+    const { correction } = fromJson(details);
+    return [batchId, correction?.field, correction?.oldValue, correction?.newValue, note, actorName, recordedAt];
+  });
+  const asText = (list: unknown[][]) =>
+    list
+      .map((item) => JSON.stringify(item))
+      .sort()
+      .join();
+  return asText(accepted) !== asText(recorded) && 'has corrections that differ from its events';
+}
+
+function manifestProblems(evidence: Evidence): (string | false)[] {
+  const { row, seals, lines, signatures } = evidence;
+  const latest = seals.void ?? seals.closed ?? seals.issued;
+  const content = latest ? fromJson(latest) : null;
+  const wrong = differences(row, columnsFromFacts(evidence, content));
+  return [
+    wrong.length > 0 && `differs from its seal in ${wrong.join(', ')}`,
+    correctionProblem(evidence),
+    ...distinct(lines.flatMap(signatureIdsOf)).map((id) => {
+      const stored = signatures.get(id);
+      return (!stored || signatureHash(stored) !== stored.hash) && `signature ${id} is missing or altered`;
+    }),
+    ...(content ? [...lineProblems(evidence, content), ...signatureProblems(evidence, content)] : []),
+  ];
+}
+
+/** Checks manifests against their seals, batches, signatures and corrections. Returns the batches that they carry. */
+export async function checkManifests(db: Db, rows: ManifestRow[], report: Report): Promise<BatchRow[]> {
+  const manifestId = rows.map((row) => row.id);
+  const ofManifests = async <T extends 'seals' | 'lines' | 'corrections' | 'additions'>(table: T) =>
+    groupBy(await findRows(db, table, { manifestId } as never), (row) => (row as { manifestId: string }).manifestId);
+  const [seals, lines, corrections, additions] = [
+    await ofManifests('seals'),
+    await ofManifests('lines'),
+    await ofManifests('corrections'),
+    await ofManifests('additions'),
+  ];
+  const allLines = [...lines.values()].flat();
+  const batchId = distinct(allLines.map((line) => line.batchId));
+  const shared = {
+    batches: byId(await findRows(db, 'batches', { id: batchId })),
+    signatures: byId(await findRows(db, 'signatures', { id: distinct(allLines.flatMap(signatureIdsOf)) })),
+    correctedEvents: groupBy(await findRows(db, 'events', { batchId, type: 'corrected' }), (event) => event.batchId),
+  };
+
+  for (const row of rows) {
+    const evidence: Evidence = {
+      ...shared,
+      row,
+      seals: Object.fromEntries((seals.get(row.id) ?? []).map((seal) => [seal.stage, seal.content])),
+      lines: lines.get(row.id) ?? [],
+      corrections: corrections.get(row.id) ?? [],
+      additionCount: additions.get(row.id)?.length ?? 0,
+    };
+    for (const problem of problemsIn(() => manifestProblems(evidence)))
+      report({
+        orgId: row.orgId,
+        kind: 'manifests',
+        id: row.id,
+        problem: row.number ? `(${row.number}) ${problem}` : problem,
+      });
+  }
+  return [...shared.batches.values()];
+}

@@ -1,0 +1,31 @@
+import type { Call, Reply } from '../../context';
+import { found } from '../../errors';
+import { findOrganization } from '../../models/organizations';
+import { findRow } from '../../models/rows';
+import { inSnapshot } from '../../models/verification';
+import { distinct } from '../lists';
+import { loadManifest } from '../manifests/content';
+import { checkBatches } from './derived';
+import { readIntact } from './files';
+import { checkManifests } from './manifests';
+
+/** What a stranger with a manifest's QR code may learn: no person, address, signature or photo. */
+export async function verifyManifest({ context, id }: Call<'verifyManifest'>): Reply<'verifyManifest'> {
+  let intact = true;
+  const report = () => void (intact = false);
+  const { row, content, timeZone } = await inSnapshot(context.db, async (db) => {
+    const row = found(await findRow(db, 'manifests', { verifyToken: id }));
+    await checkBatches(db, await checkManifests(db, [row], report), report);
+    const organization = await findOrganization(db, row.orgId);
+    const loaded = await loadManifest(db, organization, row).catch((error: unknown) => {
+      // A record already known to be damaged may be past reading, and the page must still say so.
+      if (intact) throw error;
+    });
+    return { row, content: loaded?.content, timeZone: (loaded?.content.organization ?? organization).timeZone };
+  });
+  if (row.pdfPath && !(await readIntact(context.files, row.pdfPath))) report();
+
+  const { number, status, issuedAt, closedAt, plate, contentHash } = row;
+  const wasteCodes = distinct(content?.lines.map((line) => line.wasteType.code || null) ?? []);
+  return { number, status, issuedAt, closedAt, timeZone, plate, wasteCodes, contentHash, intact };
+}
