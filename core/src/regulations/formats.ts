@@ -96,8 +96,9 @@ export const FORMATS = {
     read: shape(/^(?:\+?1)?([2-9]\d\d)(\d{3})(\d{4})$/, '$1-$2-$3'),
     message: 'Enter ten digits, such as 703-555-0123',
   },
+  // LABP is a lab pack, and PHRM waste pharmaceuticals.
   federalWasteCodes: {
-    read: listOf(shape(/^[DFKPU]\d{3}$/)),
+    read: listOf(shape(/^(?:[DFKPU]\d{3}|LABP|PHRM)$/)),
     message: 'Enter federal waste codes, such as D001, F003',
   },
   stateWasteCodes: {

@@ -40,7 +40,7 @@ describe.each(profiles)('the $id profile', (profile) => {
   test('has a code for every treatment, or none at all', () => {
     const covered = TREATMENTS.filter((treatment) => treatmentCodesFor(profile, treatment).length > 0);
     expect([0, TREATMENTS.length]).toContain(covered.length);
-    for (const { value } of profile.treatmentCodes) expect(value.length).toBeLessThanOrEqual(20);
+    for (const { value } of profile.treatmentCodes) expect(value).toBe(value.toUpperCase().slice(0, 20));
   });
 
   test('is translated', () => {

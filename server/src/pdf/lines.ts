@@ -34,7 +34,7 @@ function receivedCell({ t, text, quantity, number, time, rules }: Printing, line
 function treatmentCell({ t, text, time, rules }: Printing, line: ManifestLine, shownCode: string): Content {
   if (!line.treatment) return [text(line.status === 'rejected' ? t('Wholly rejected') : '—')];
   const code = rules.treatmentCodes.find(({ value }) => value === line.treatmentCode);
-  const isNamed = !code || code.value === code.label;
+  const isNamed = !code || code.value === code.label.toUpperCase();
   return [
     text(t(TREATMENT_LABELS[line.treatment]), styles.strong),
     text(isNamed ? shownCode || (line.treatmentCode ?? '') : `${code.value} ${shownCode}`, styles.note),

@@ -148,7 +148,7 @@ export const SAMPLES = {
     manifest: { officialNumber: '351012345678' },
     collected: { containerType: 'drum', containerCount: '3' },
     received: {},
-    treatmentCode: 'Reciclagem',
+    treatmentCode: 'RECICLAGEM',
   },
 };
 export type ProfileName = keyof typeof SAMPLES;

@@ -5,9 +5,9 @@ import { atPlanning, baseFields, containerFields, dangerousGoodsFields, options,
 const taxId = { key: 'taxId', label: 'CNPJ or CPF', format: 'cnpjOrCpf' } as const;
 const unitNumber = { key: 'unitNumber', label: 'Unit number in the MTR system', ...atPlanning } as const;
 
-// The systems' own numbers for these differ from state to state, so the name is the code.
+// The systems' own numbers for these differ from state to state, so the name, in capitals, is the code.
 const named = (treatment: Treatment, names: string[], interim = false): TreatmentCode[] =>
-  names.map((name) => ({ value: name, label: name, treatment, ...(interim && { interim }) }));
+  names.map((name) => ({ value: name.toUpperCase(), label: name, treatment, ...(interim && { interim }) }));
 
 const treatmentCodes = [
   ...named('landfill', ['Aterro Classe I', 'Aterro IIA e IIB', 'Aterro Sanitário']),
@@ -73,7 +73,7 @@ export const brazil: Profile = {
       key: 'plannedTreatment',
       label: 'Intended treatment',
       input: 'choice',
-      options: treatmentCodes.map(({ value, label }) => ({ value, label })),
+      options: treatmentCodes.map(({ label }) => ({ value: label, label })),
       ...atPlanning,
     },
     ...dangerousGoodsFields('Dangerous goods for carriage'),

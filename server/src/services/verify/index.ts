@@ -64,7 +64,7 @@ async function checkAll(db: Db, files: FileStore, report: Report): Promise<Recor
   }
   for await (const photos of pagesOf(db, 'photos')) {
     for (const { orgId, id, storagePath, thumbPath } of photos)
-      for (const key of [storagePath, thumbPath]) await checkFile(orgId, key, `photo ${id}`);
+      for (const key of new Set([storagePath, thumbPath])) await checkFile(orgId, key, `photo ${id}`);
   }
   for (const [table, column, kind] of [
     ['events', 'batchId', 'batches'],
