@@ -21,5 +21,7 @@ export function batchQuantity(batch: Batch, format: Format, t: TFunction): strin
 }
 
 export function pickupWindow({ windowStart, windowEnd }: { windowStart: string; windowEnd: string }, format: Format) {
-  return [...new Set([windowStart, windowEnd])].map(format.date).join(' – ');
+  // A line may break between the two days, never inside one.
+  const unbroken = (day: string) => format.date(day).replaceAll(' ', '\u00a0');
+  return [...new Set([windowStart, windowEnd])].map(unbroken).join(' – ');
 }

@@ -43,7 +43,11 @@ export function Page({ title, intro, back, actions, children }: Props) {
             </Button>
           )}
           {intro && (
-            <Typography component="div" color="textSecondary" sx={{ flex: '1 1 260px', minWidth: 0 }}>
+            <Typography
+              component="div"
+              color="textSecondary"
+              sx={{ flex: '1 1 260px', minWidth: 0, fontSize: { xs: 14, sm: 15 } }}
+            >
               {intro}
             </Typography>
           )}

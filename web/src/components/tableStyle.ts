@@ -29,6 +29,7 @@ export const Table = styled('table')({
     '&, tbody, tr': { display: 'block' },
     thead: unseen,
     'tr[data-index]': {
+      position: 'relative',
       display: 'grid',
       gridTemplateColumns: 'repeat(2, minmax(0, 1fr))',
       gap: '10px 12px',
@@ -38,6 +39,9 @@ export const Table = styled('table')({
     },
     td: { padding: 0, '&:empty': { display: 'none' } },
     'td:first-of-type, td:not([data-label])': { gridColumn: '1 / -1' },
+    // A row's menu goes in its corner.
+    'td:has(> [aria-haspopup=menu])': { position: 'absolute', top: 10, right: 2 },
+    'tr:has([aria-haspopup=menu]) td:first-of-type': { paddingRight: 32 },
     'td[data-label]:not(:first-of-type)::before': { ...smallHeading, content: 'attr(data-label)', display: 'block' },
   },
 });

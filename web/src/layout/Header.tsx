@@ -38,7 +38,11 @@ function Bell() {
   const label = unread > 0 ? t('Notifications, {{unread}} unread', { unread }) : t('Notifications');
   return (
     <IconButton component={Link} to="/notifications" aria-label={label}>
-      <Badge badgeContent={unread || null} color="error">
+      <Badge
+        badgeContent={unread || null}
+        color="error"
+        sx={{ '& .MuiBadge-badge': { right: 2, minWidth: 17, height: 17, px: 0.5, fontSize: 10.5 } }}
+      >
         <FiBell />
       </Badge>
     </IconButton>

@@ -24,9 +24,9 @@ const stage = {
 function Journey() {
   const { t } = useTranslation();
   const stages = [
-    { Icon: FiCalendar, title: t('Plan'), text: t('Requests become routes.') },
-    { Icon: FiTruck, title: t('Collect'), text: t('Weight, photos and signatures, even with no signal.') },
-    { Icon: FiFileText, title: t('Close'), text: t('A signed manifest for every load.') },
+    { Icon: FiCalendar, title: t('Planning'), text: t('Requests become routes.') },
+    { Icon: FiTruck, title: t('Collection'), text: t('Weight, photos and signatures, even with no signal.') },
+    { Icon: FiFileText, title: t('Final disposal'), text: t('A signed manifest for every load.') },
   ];
   return (
     <Box sx={{ display: { xs: 'none', md: 'block' }, mt: 7 }}>

@@ -46,11 +46,11 @@ export function Attention({ attention, varianceFrom }: Pick<Dashboard, 'attentio
           const { tint, text } = colors.tones[tone];
           return (
             <ButtonBase key={kind} component={Link} to={to} sx={{ ...item, bgcolor: tint, color: text }}>
-              <Typography sx={{ fontSize: 20, fontWeight: 800 }}>
-                {attention[kind] < ATTENTION_LIMIT ? attention[kind] : `${ATTENTION_LIMIT - 1}+`}
-              </Typography>
               <Typography variant="body2" sx={{ flex: 1, fontWeight: 600 }}>
                 {label}
+              </Typography>
+              <Typography sx={{ fontSize: 20, fontWeight: 800 }}>
+                {attention[kind] < ATTENTION_LIMIT ? attention[kind] : `${ATTENTION_LIMIT - 1}+`}
               </Typography>
               <FiChevronRight aria-hidden />
             </ButtonBase>

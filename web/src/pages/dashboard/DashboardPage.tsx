@@ -1,6 +1,7 @@
 import { Box, Button, Card, Typography } from '@mui/material';
-import { useRead } from '@waste/frontend';
-import { useState } from 'react';
+import type { Dashboard } from '@waste/core';
+import { useRead, useSession } from '@waste/frontend';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiBarChart2 } from 'react-icons/fi';
 import { Page } from '../../components/Page';
@@ -11,6 +12,12 @@ import { RequestPickupButton } from '../requests/RequestPickupButton';
 import { Attention } from './Attention';
 import { OpenWork } from './OpenWork';
 import { Treated } from './Treated';
+
+const FirstSteps = lazy(async () => ({ default: (await import('../setup/FirstSteps')).FirstSteps }));
+
+/** Spares a working organisation the checklist's code and calls. */
+const looksNew = ({ open: { requested: _waiting, ...underWay }, byTreatment }: Dashboard) =>
+  byTreatment.length === 0 && Object.values(underWay).every((count) => count === 0);
 
 const PERIODS = ['3', '12', '24'];
 const USUAL_PERIOD = '12';
@@ -41,6 +48,7 @@ function Period({ value, onChange }: { value: string; onChange: (months: string)
 
 export function DashboardPage() {
   const { t } = useTranslation();
+  const isAdmin = useSession().me.role === 'admin';
   const { values, set } = useUrlFilters(['months']);
   const months = PERIODS.find((period) => period === values.months) ?? USUAL_PERIOD;
   const query = useRead('getDashboard', { months });
@@ -57,6 +65,7 @@ export function DashboardPage() {
       <Loaded query={{ ...query, data }}>
         {(dashboard) => (
           <>
+            <Suspense>{isAdmin && looksNew(dashboard) && <FirstSteps />}</Suspense>
             <OpenWork {...dashboard} />
             <Attention {...dashboard} />
             <Box

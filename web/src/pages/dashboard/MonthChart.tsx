@@ -32,7 +32,12 @@ export default function MonthChart({ byMonth }: Pick<Dashboard, 'byMonth'>) {
     >
       <CartesianGrid vertical={false} stroke={colors.border} />
       <XAxis dataKey="month" {...axis} tickFormatter={(month: string) => monthName(month, { month: 'short' })} />
-      <YAxis width="auto" {...axis} tickFormatter={(tonnes: number) => format.quantity(String(tonnes), 't')} />
+      <YAxis
+        width="auto"
+        niceTicks="snap125"
+        {...axis}
+        tickFormatter={(tonnes: number) => format.quantity(String(tonnes), 't')}
+      />
       <Tooltip
         cursor={{ fill: colors.field }}
         contentStyle={{ borderRadius: 12, borderColor: colors.border, fontSize: 13 }}

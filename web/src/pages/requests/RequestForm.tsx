@@ -95,8 +95,8 @@ export function RequestForm({ request }: { request?: PickupRequest }) {
             hint={t('A rough figure is enough. The driver weighs it.')}
           />
           <FieldRow>
-            <DateField control={control} name="windowStart" label={t('Earliest day')} />
-            <DateField control={control} name="windowEnd" label={t('Latest day')} min={windowStart} />
+            <DateField control={control} name="windowStart" label={t('First day')} />
+            <DateField control={control} name="windowEnd" label={t('Last day')} min={windowStart} />
           </FieldRow>
           <TextField
             control={control}

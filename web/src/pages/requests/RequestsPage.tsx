@@ -23,7 +23,7 @@ export default function RequestsPage() {
   const columns: Column<PickupRequest>[] = [
     ...usePickupColumns(),
     { heading: t('Estimated'), width: 112, align: 'right', cell: ({ estQty, unit }) => format.quantity(estQty, unit) },
-    { heading: t('Preferred dates'), width: '21%', cell: (request) => pickupWindow(request, format) },
+    { heading: t('Preferred dates'), width: '22%', cell: (request) => pickupWindow(request, format) },
     { heading: t('Status'), width: 136, cell: ({ status }) => <StatusChip status={status} /> },
     {
       heading: t('Actions'),
