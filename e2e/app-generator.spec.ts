@@ -20,7 +20,7 @@ test('check 2: a quantity of 0 is refused inline, and 120 is requested (app)', a
 });
 
 test("check 9: My waste lists only the generator's own batches (app)", async ({ company, openApp }) => {
-  const other = await company.admin.post('/generators', { legalName: 'Other Works' });
+  const other = await company.admin.post('/generators', { legalName: 'Other Works', taxId: 'GB700800900' });
   const otherSite = await company.addSite({ generatorId: other.id, name: 'Foundry' });
   await company.plan([await company.request(), await company.request({ siteId: otherSite.id })]);
 

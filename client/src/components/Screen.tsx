@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,11 +31,13 @@ export function Screen({ children, footer, onRefresh, scroll = true, scrollEnabl
   const frame = useRef<View>(null);
   const { reveal, onScroll } = useRevealErrors(scrollView, frame);
   useImperativeHandle(scrollRef, () => scrollView.current as ScrollView);
+  // In a browser, other tabs stay on the page beneath this one, where the Tab key would reach them.
+  const whileHidden = { inert: !useIsFocused() };
   // The tab bar and the keyboard each cover the home bar already.
   const paddingBottom = useKeyboardShown() || inTab ? 0 : bottom;
 
   return (
-    <View style={[styles.screen, !footer && { paddingBottom }]}>
+    <View {...whileHidden} style={[styles.screen, !footer && { paddingBottom }]}>
       <ScreenHeader inTab={inTab} {...header} />
       <View ref={frame} style={styles.screen}>
         {scroll ? (
