@@ -4,13 +4,13 @@ import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { prepare } from './lib/parts.js';
 import { main, say } from './lib/run.js';
-import { EVERYDAY, THOROUGH } from './lib/steps.js';
+import { EVERYDAY, ON_REQUEST, THOROUGH } from './lib/steps.js';
 
-const STEPS = { ...EVERYDAY, ...THOROUGH };
+const STEPS = { ...EVERYDAY, ...THOROUGH, ...ON_REQUEST };
 
 function choose(words) {
   if (words.length === 0) return Object.keys(EVERYDAY);
-  if (words.includes('all')) return Object.keys(STEPS);
+  if (words.includes('all')) return Object.keys({ ...EVERYDAY, ...THOROUGH });
   const unknown = words.find((word) => !Object.hasOwn(STEPS, word));
   if (unknown) throw new Error(`There is no step "${unknown}". Choose from: all, ${Object.keys(STEPS).join(', ')}.`);
   return words;

@@ -34,6 +34,9 @@ export const EVERYDAY = {
   lint: tool('eslint . && prettier --check --log-level warn .'),
 };
 
+/** Run only by name, since it installs and builds everything again from the last commit. */
+export const ON_REQUEST = { git: vitest('vitest run --config server/operations/vitest.config.ts package/gitUrl') };
+
 /** What `npm test -- all` adds. These need PostgreSQL's server programs, and `regulators` needs ../shared. */
 export const THOROUGH = {
   postgres: { needs: ['server'], ...vitest('vitest run server/test', { TEST_DATABASE: 'postgres' }) },

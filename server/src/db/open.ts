@@ -62,6 +62,7 @@ export function openPostgres(connectionString: string, log: Logger): Db {
     connectionString,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 20_000,
     // A server that vanishes in the middle of a write must not keep its organisation locked.
     idle_in_transaction_session_timeout: 60_000,
