@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead, type Args, type Reply } from '../api';
 import { useFormat } from '../format';
+import type { SetupListName } from '../setup';
 
 /** Where a missing field is filled in: one of Setup's lists, the organisation, or a stop of this plan. */
 export type FieldPlace =
-  | { in: 'setup'; list: 'generators' | 'sites' | 'waste-types' | 'vehicles' | 'facilities'; id: string }
-  | { in: 'organization' }
-  | { in: 'stop'; id: string };
+  { in: 'setup'; list: SetupListName; id: string } | { in: 'organization' } | { in: 'stop'; id: string };
 
 const OWNER_NAMES: Record<FieldOwner, string> = {
   organization: 'Organisation',
@@ -23,7 +22,7 @@ const OWNER_NAMES: Record<FieldOwner, string> = {
 const LISTS = {
   generator: 'generators',
   site: 'sites',
-  wasteType: 'waste-types',
+  wasteType: 'wasteTypes',
   vehicle: 'vehicles',
   facility: 'facilities',
 } as const;

@@ -91,10 +91,11 @@ export const PIN_GLYPHS = {
   facility: 'M-7 6.5V-6.5H-3.5V0L1.5 -3V0L7 -3V6.5Z',
 };
 
-/** Each of these keeps its contrast against `card`, which a pin's label is drawn in. */
-export function pinColor({ kind, tone }: Pick<MapPin, 'kind' | 'tone'>, colors: Palette): string {
-  if (kind) return colors.text;
-  return tone ? colors.tones[tone].text : colors.action;
+export function pinColors({ kind, tone }: Pick<MapPin, 'kind' | 'tone'>, colors: Palette) {
+  if (kind) return { fill: colors.text, ink: colors.card };
+  // Amber dark enough for a white label is brown, and too near the red of a refusal.
+  if (tone === 'waiting') return { fill: colors.tones.waiting.solid, ink: colors.sidebar };
+  return { fill: tone ? colors.tones[tone].text : colors.action, ink: colors.card };
 }
 
 function scaleBar(metresPerPx: number) {

@@ -86,7 +86,7 @@ export function useRouteView(route: RouteSheet) {
       { label: t('Vehicle'), value: route.plate },
       { label: t('Facility'), value: route.facilityName },
       { label: t('In straight lines'), value: stops.length > 0 ? `${format.number(km)} km` : null },
-      { label: t("Phone's last contact"), value: isPlanner ? progress.contact : null },
+      { label: t('Phone last seen'), value: isPlanner ? progress.contact : null },
       moment(t('Started'), route.startedAt),
       moment(t('Left for the facility'), route.departedAt),
       moment(t('Completed'), route.completedAt),

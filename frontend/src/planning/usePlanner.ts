@@ -55,7 +55,13 @@ export function usePlanner(start: PlanStart) {
   const ends: RouteEnds = { start: worked.at(-1) ?? depotOf(organization), end: facility ?? null };
   const ordering = useOrdering(stops, ends, setStops);
   const map = useMemo(
-    () => routeMap([...worked, ...stops], depotOf(organization), facility, t),
+    () =>
+      routeMap(
+        [...worked, ...stops.map((stop) => ({ ...stop, status: undefined }))],
+        depotOf(organization),
+        facility,
+        t,
+      ),
     [worked, stops, organization, facility, t],
   );
 

@@ -1,4 +1,4 @@
-import { PIN_GLYPHS, pinColor, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
+import { PIN_GLYPHS, pinColors, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,17 +10,18 @@ const FONT = { fontFamily: 'system-ui', fontWeight: '700' } as const;
 function Pin({ pin }: { pin: SketchPin }) {
   const colors = useColors();
   const { x, y, radius, kind, label } = pin;
+  const { fill, ink } = pinColors(pin, colors);
   return (
     <G transform={`translate(${x} ${y})`}>
       <Rect
         {...{ x: -radius, y: -radius, width: 2 * radius, height: 2 * radius, rx: kind ? 8 : radius }}
-        fill={pinColor(pin, colors)}
+        fill={fill}
         stroke={colors.card}
         strokeWidth={radius > 5 ? 2.5 : 1.5}
       />
-      {kind && <Path d={PIN_GLYPHS[kind]} fill={colors.card} />}
+      {kind && <Path d={PIN_GLYPHS[kind]} fill={ink} />}
       {!kind && !!label && (
-        <SvgText {...FONT} y={4} textAnchor="middle" fontSize={label.length > 2 ? 10 : 12} fill={colors.card}>
+        <SvgText {...FONT} y={4} textAnchor="middle" fontSize={label.length > 2 ? 10 : 12} fill={ink}>
           {label}
         </SvgText>
       )}

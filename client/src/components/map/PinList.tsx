@@ -1,4 +1,4 @@
-import { PIN_GLYPHS, pinColor, type MapPin, type MapProps } from '@waste/frontend';
+import { PIN_GLYPHS, pinColors, type MapPin, type MapProps } from '@waste/frontend';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -14,15 +14,15 @@ const ROWS_AT_A_TIME = 20;
 /** A pin as the map draws it. */
 export function PinBadge({ pin }: { pin: Pick<MapPin, 'kind' | 'tone' | 'label'> }) {
   const styles = useStyles();
-  const colors = useColors();
+  const { fill, ink } = pinColors(pin, useColors());
   return (
-    <View aria-hidden style={[styles.badge, pin.kind && styles.square, { backgroundColor: pinColor(pin, colors) }]}>
+    <View aria-hidden style={[styles.badge, pin.kind && styles.square, { backgroundColor: fill }]}>
       {pin.kind ? (
         <Svg viewBox="-12 -12 24 24" width={24} height={24}>
-          <Path d={PIN_GLYPHS[pin.kind]} fill={colors.card} />
+          <Path d={PIN_GLYPHS[pin.kind]} fill={ink} />
         </Svg>
       ) : (
-        <Text allowFontScaling={false} style={styles.number}>
+        <Text allowFontScaling={false} style={[styles.number, { color: ink }]}>
           {pin.label ?? '•'}
         </Text>
       )}
@@ -88,10 +88,10 @@ export function PinList({ pins, onPinPress }: MapProps) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles(() => ({
   badge: { width: 30, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   square: { borderRadius: 9 },
-  number: { fontSize: 13, lineHeight: 18, fontWeight: '800', color: colors.card },
+  number: { fontSize: 13, lineHeight: 18, fontWeight: '800' },
   row: { minHeight: 56, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1, gap: 1 },
   title: { fontWeight: '600' },

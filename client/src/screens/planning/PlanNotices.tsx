@@ -5,7 +5,9 @@ import { Button, Notice, Text } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { makeStyles, PRESSED, TOUCH } from '../../styles/theme';
 
-/** What another planner changed, what blocks saving, and what only warns. */
+export const asList = (lines: string[]) => lines.map((line) => (lines.length > 1 ? `• ${line}` : line)).join('\n');
+
+/** What another planner changed, and what blocks saving. */
 export function PlanNotices({ planner, onStop }: { planner: Planner; onStop: (id: string) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +23,7 @@ export function PlanNotices({ planner, onStop }: { planner: Planner; onStop: (id
   return (
     <>
       {conflict && (
-        <Notice tone="underWay" title={t('Somebody else has changed this route')} message={conflict.changes.join('\n')}>
+        <Notice tone="underWay" title={t('Somebody else has changed this route')} message={asList(conflict.changes)}>
           <Button small label={t('Add my changes to theirs')} onPress={conflict.keepMine} />
           <Button small kind="plain" label={t('Drop my changes')} onPress={conflict.takeTheirs} />
         </Notice>
@@ -55,12 +57,11 @@ export function PlanNotices({ planner, onStop }: { planner: Planner; onStop: (id
           ))}
           {findings.blocks.length > 0 && (
             <Text variant="second" tone="refused">
-              {findings.blocks.join('\n')}
+              {asList(findings.blocks)}
             </Text>
           )}
         </Notice>
       )}
-      {findings.warnings.length > 0 && <Notice message={findings.warnings.join('\n')} />}
     </>
   );
 }

@@ -22,7 +22,7 @@ export function RouteCard({ route }: { route: Route }) {
       <IconLine icon="map-pin">{route.facilityName}</IconLine>
       {!!contact && (
         <IconLine icon="smartphone">
-          {t("Phone's last contact")}: {contact}
+          {t('Phone last seen')}: {contact}
         </IconLine>
       )}
       {route.stops.length > 0 && <Meter label={text} percent={percent} />}

@@ -3,10 +3,20 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import { Button, DateField, FailureNotice, Row, Screen, Section, SetupSelectField, Text } from '../../components';
+import {
+  Button,
+  DateField,
+  FailureNotice,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  SetupSelectField,
+  Text,
+} from '../../components';
 import { MapView } from '../../components/MapView';
 import { Meter } from './Meter';
-import { PlanNotices } from './PlanNotices';
+import { asList, PlanNotices } from './PlanNotices';
 import { StopDialog } from './StopDialog';
 import { StopOrder } from './StopOrder';
 
@@ -33,7 +43,7 @@ export function RouteForm({ title, planner, onAddStops, onSave }: Props) {
   const { t } = useTranslation();
   const scrollRef = useAnimatedRef<ScrollView>();
   const [openId, setOpenId] = useState<string>();
-  const { stops, worked, ordering, obstacle, load } = planner;
+  const { stops, worked, ordering, obstacle, load, findings } = planner;
   const openStop = stops.find(({ id }) => id === openId);
   const count = worked.length + stops.length;
 
@@ -62,6 +72,7 @@ export function RouteForm({ title, planner, onAddStops, onSave }: Props) {
       <PlanNotices planner={planner} onStop={setOpenId} />
       <Assignment control={planner.control} />
       {load && <Meter label={t('Estimated load')} {...load} />}
+      {findings.warnings.length > 0 && <Notice message={asList(findings.warnings)} />}
       <Section
         title={t('Stops')}
         action={<Button small kind="secondary" icon="plus" label={t('Add stops')} onPress={onAddStops} />}

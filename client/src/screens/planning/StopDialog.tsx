@@ -36,7 +36,9 @@ export function StopDialog({ planner, stop, onClose }: { planner: Planner; stop:
       {rules.map((rule) => (
         <RuleField key={rule.key} control={control} name={rule.key} rule={rule} />
       ))}
-      <Text variant="caption">{t('They hold for every stop on the same manifest, and are saved with the route.')}</Text>
+      <Text variant="caption">
+        {t('Manifest details hold for every stop on that manifest, and are saved with the route.')}
+      </Text>
       <Button label={t('Done')} onPress={submit} />
       <Button
         small

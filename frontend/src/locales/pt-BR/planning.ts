@@ -62,8 +62,8 @@ export const planning: Record<string, string> = {
   'Press Space to lift this stop, the arrow keys to move it, and Space again to put it down.':
     'Pressione Espaço para pegar esta parada, as setas para movê-la e Espaço de novo para soltá-la.',
   'Manifest details of {{site}}': 'Dados do manifesto de {{site}}',
-  'They hold for every stop on the same manifest, and are saved with the route.':
-    'Valem para todas as paradas do mesmo manifesto e são salvos com a rota.',
+  'Manifest details hold for every stop on that manifest, and are saved with the route.':
+    'Os dados do manifesto valem para todas as suas paradas e são salvos com a rota.',
   'Route planned. The driver has been told.': 'Rota planejada. O motorista foi avisado.',
   'Route saved': 'Rota salva',
 
@@ -104,7 +104,7 @@ export const planning: Record<string, string> = {
   Progress: 'Andamento',
   '{{done}} of {{count}} stops': '{{done}} de {{count}} paradas',
   '{{done}} of {{count}} stops_one': '{{done}} de {{count}} parada',
-  "Phone's last contact": 'Último contato do celular',
+  'Phone last seen': 'Último contato do celular',
   Never: 'Nunca',
   'In straight lines': 'Em linha reta',
   Started: 'Iniciada',

@@ -1,6 +1,6 @@
 import { APIProvider, Map, Marker, Polyline, useMap } from '@vis.gl/react-google-maps';
 import { palettes } from '@waste/core';
-import { onePerPlace, PIN_GLYPHS, pinColor, pointsToFit, viewOf, type MapProps } from '@waste/frontend';
+import { onePerPlace, PIN_GLYPHS, pinColors, pointsToFit, viewOf, type MapProps } from '@waste/frontend';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,11 +59,15 @@ export default function GoogleMap({ apiKey, onLoaded, onFailed, ...props }: Goog
             key={pin.id}
             position={{ lat: pin.lat, lng: pin.lng }}
             title={pin.title}
-            label={pin.label ? { text: pin.label, color: colors.card, fontSize: '12px', fontWeight: '700' } : null}
+            label={
+              pin.label
+                ? { text: pin.label, color: pinColors(pin, colors).ink, fontSize: '12px', fontWeight: '700' }
+                : null
+            }
             icon={
               pin.kind
-                ? symbol(pinColor(pin, colors), 2, PIN_GLYPHS[pin.kind])
-                : symbol(pinColor(pin, colors), pin.label ? 13 : 8)
+                ? symbol(pinColors(pin, colors).fill, 2, PIN_GLYPHS[pin.kind])
+                : symbol(pinColors(pin, colors).fill, pin.label ? 13 : 8)
             }
             onClick={() => onPinPress?.(pin.id)}
           />

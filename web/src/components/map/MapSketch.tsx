@@ -1,5 +1,5 @@
 import { palettes } from '@waste/core';
-import { PIN_GLYPHS, pinColor, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
+import { PIN_GLYPHS, pinColors, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ const blue = colors.tones.underWay.solid;
 
 function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void }) {
   const { x, y, radius, kind, label } = pin;
+  const { fill, ink } = pinColors(pin, colors);
   return (
     <g transform={`translate(${x} ${y})`} onClick={() => onPress?.(pin.id)} cursor={onPress && 'pointer'}>
       <title>{pin.title}</title>
@@ -17,13 +18,13 @@ function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void 
         width={2 * radius}
         height={2 * radius}
         rx={kind ? 8 : radius}
-        fill={pinColor(pin, colors)}
+        fill={fill}
         stroke={colors.card}
         strokeWidth={radius > 5 ? 2.5 : 1.5}
       />
-      {kind && <path d={PIN_GLYPHS[kind]} fill={colors.card} />}
+      {kind && <path d={PIN_GLYPHS[kind]} fill={ink} />}
       {!kind && label && (
-        <text y={4} textAnchor="middle" fontSize={label.length > 2 ? 10 : 12} fontWeight={700} fill={colors.card}>
+        <text y={4} textAnchor="middle" fontSize={label.length > 2 ? 10 : 12} fontWeight={700} fill={ink}>
           {label}
         </text>
       )}

@@ -1,12 +1,11 @@
 import { Box, ButtonBase, Typography } from '@mui/material';
 import { palettes } from '@waste/core';
-import { PIN_GLYPHS, pinColor, type MapPin, type MapProps } from '@waste/frontend';
+import { PIN_GLYPHS, pinColors, type MapPin, type MapProps } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
-
-const colors = palettes.light;
 
 /** A pin as the map draws it, for a list beside the map. */
 export function PinBadge({ pin }: { pin: Pick<MapPin, 'kind' | 'tone' | 'label'> }) {
+  const { fill, ink } = pinColors(pin, palettes.light);
   return (
     <span
       aria-hidden
@@ -17,8 +16,8 @@ export function PinBadge({ pin }: { pin: Pick<MapPin, 'kind' | 'tone' | 'label'>
         width: 28,
         height: 28,
         borderRadius: pin.kind ? 8 : 14,
-        background: pinColor(pin, colors),
-        color: colors.card,
+        background: fill,
+        color: ink,
         fontSize: 12,
         fontWeight: 700,
       }}

@@ -66,6 +66,8 @@ function Request({ row, pickedIds, onToggle }: Picking & { row: Extract<AgendaRo
   );
 }
 
+const Spacer = ({ height }: { height: number }) => <div style={{ height, overflowAnchor: 'none' }} />;
+
 /** The requests under their days. Only those in view are in the document. */
 export function Agenda({ rows, ...picking }: Picking & { rows: AgendaRow[] }) {
   const scroller = useRef<HTMLDivElement>(null);
@@ -81,17 +83,16 @@ export function Agenda({ rows, ...picking }: Picking & { rows: AgendaRow[] }) {
   // In the flow, so that the browser keeps the scroll on the same request when one arrives above it.
   return (
     <Scroller ref={scroller}>
-      <div style={{ height: virtualizer.getTotalSize() }}>
-        <div style={{ height: visible[0]?.start }} />
-        {visible.map(({ index, key, size }) => {
-          const row = rows[index] as AgendaRow;
-          return (
-            <div key={key} style={{ height: size }}>
-              {'heading' in row ? <Heading row={row} {...picking} /> : <Request row={row} {...picking} />}
-            </div>
-          );
-        })}
-      </div>
+      <Spacer height={visible[0]?.start ?? 0} />
+      {visible.map(({ index, key, size }) => {
+        const row = rows[index] as AgendaRow;
+        return (
+          <div key={key} style={{ height: size }}>
+            {'heading' in row ? <Heading row={row} {...picking} /> : <Request row={row} {...picking} />}
+          </div>
+        );
+      })}
+      <Spacer height={virtualizer.getTotalSize() - (visible.at(-1)?.end ?? 0)} />
     </Scroller>
   );
 }

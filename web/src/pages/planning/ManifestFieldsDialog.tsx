@@ -19,7 +19,7 @@ export function ManifestFieldsDialog({ planner, stop, onClose }: Props) {
     <FormDialog
       maxWidth="xs"
       title={t('Manifest details of {{site}}', { site: stop.siteName })}
-      text={t('They hold for every stop on the same manifest, and are saved with the route.')}
+      text={t('Manifest details hold for every stop on that manifest, and are saved with the route.')}
       confirmLabel={t('Done')}
       isDirty={isDirty}
       onSubmit={submit}

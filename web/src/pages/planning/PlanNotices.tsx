@@ -1,12 +1,20 @@
 import { Alert, AlertTitle, Box, Button, Link } from '@mui/material';
-import type { FieldPlace, Planner } from '@waste/frontend';
+import { useSetupLists, type FieldPlace, type Planner } from '@waste/frontend';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiExternalLink } from 'react-icons/fi';
 
 function Lines({ lines, children }: { lines: string[]; children?: ReactNode }) {
   return (
-    <Box component="ul" sx={{ display: 'grid', gap: 0.5, m: 0, p: 0, listStyle: 'none' }}>
+    <Box
+      component="ul"
+      sx={{
+        display: 'grid',
+        gap: 0.5,
+        m: 0,
+        ...(lines.length > 1 && !children ? { pl: 2 } : { p: 0, listStyle: 'none' }),
+      }}
+    >
       {children}
       {lines.map((line, i) => (
         <li key={i}>{line}</li>
@@ -18,6 +26,7 @@ function Lines({ lines, children }: { lines: string[]; children?: ReactNode }) {
 /** Setup opens in a tab of its own, so the plan stays as it is, and the block clears once the field is saved. */
 function FillIn({ place, label, onStop }: { place: FieldPlace; label: string; onStop: (id: string) => void }) {
   const { t } = useTranslation();
+  const lists = useSetupLists();
   const common = {
     color: 'inherit',
     'aria-label': `${t('Fill in')}: ${label}`,
@@ -29,7 +38,7 @@ function FillIn({ place, label, onStop }: { place: FieldPlace; label: string; on
         {t('Fill in')}
       </Link>
     );
-  const href = place.in === 'setup' ? `/settings/${place.list}?edit=${place.id}` : '/settings/organization';
+  const href = place.in === 'setup' ? `/settings/${lists[place.list].slug}/${place.id}` : '/settings/organization';
   return (
     <Link {...common} href={href} target="_blank">
       {t('Fill in')}

@@ -21,7 +21,7 @@ function useColumns(isPlanner: boolean): Column<Route>[] {
     heading: t('Driver'),
     cell(route) {
       const { contact } = progress(route);
-      return <TwoLines main={route.driverName} detail={contact && `${t("Phone's last contact")}: ${contact}`} />;
+      return <TwoLines main={route.driverName} detail={contact && `${t('Phone last seen')}: ${contact}`} />;
     },
   };
   return [

@@ -15,6 +15,8 @@ export function Workbench({ route }: { route?: RouteSheet }) {
         gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'repeat(2, minmax(0, 1fr))' },
         alignItems: 'start',
         gap: { xs: 2, sm: 3 },
+        // The requests stay at hand beside a long route, where the window is tall enough to show them whole.
+        '@media (min-height: 840px)': { '& > :first-of-type': { position: { md: 'sticky' }, top: 88 } },
       }}
     >
       <OpenRequestsCard
