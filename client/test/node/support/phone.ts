@@ -10,7 +10,7 @@ import { stopsToSign } from '../../../src/services/today/progress';
 import { selectDay, selectRoutes, selectUnsent } from '../../../src/services/today/selectors';
 
 const NOWHERE = { lat: null, lng: null, accuracyM: null };
-const JPEG = await samplePhoto();
+let jpeg: Buffer;
 
 /** AsyncStorage as Android has it: 6 MB in all, and no reading of a value above 2 MB. */
 export function androidStorage(data = new Map<string, string>()) {
@@ -121,6 +121,7 @@ export function createPhone(serverUrl: string, storage = androidStorage()) {
     },
     async signIn(id: string, tokens: { refreshToken?: string }, options = {}) {
       phone.app?.close();
+      jpeg ??= await samplePhoto();
       [userId, refreshToken] = [id, tokens.refreshToken ?? null];
       await phone.start(options);
       await phone.app.refresh();
@@ -146,7 +147,7 @@ export function createPhone(serverUrl: string, storage = androidStorage()) {
       const taken = [...lines.find((line) => line.stopId === stopId)!.photos];
       while (taken.length < photos) {
         taken.push({ id: randomUUID(), takenAt: at });
-        phone.files.set(taken.at(-1)!.id, JPEG);
+        phone.files.set(taken.at(-1)!.id, jpeg);
       }
       const signature = { svgPath, signedAt: at };
       drafts.update(id, (draft) => withLineChange(draft, stopId, { qty, qtyChecked: true, photos: taken }));

@@ -47,7 +47,7 @@ type World = Awaited<ReturnType<typeof createWorld>>;
 /** One change by the office. The server may refuse it, as it would on the website. */
 async function interfere(
   { standIn, sites, vehicles, facilities }: World,
-  routeId: string,
+  { id: routeId, driverId },
   random: ReturnType<typeof seeded>,
 ) {
   const { admin, request, routeBody } = standIn.company;
@@ -65,6 +65,11 @@ async function interfere(
     reassign: () => edit({ driverId: standIn.company.driver.user.id }),
     cancelRoute: () => admin.send('POST', `/routes/${routeId}/cancel`, {}),
     cancelRequest: () => admin.send('POST', `/requests/${target}/cancel`, { reason: 'Not needed' }),
+    removeAndAddAgain: async () => {
+      const { body } = await remove();
+      return edit({ version: body.version ?? route.version, requestIds: ids });
+    },
+    handBack: () => edit({ driverId }),
     replan: () => remove().then(() => admin.send('POST', '/routes', routeBody([{ id: target }]))),
   };
   const name = random.pick(Object.keys(changes));
@@ -135,14 +140,14 @@ export async function runSchedule(world: World, plan: Plan, { seed, faults, admi
     for (const { kind, payload } of confirmed)
       if (kind === 'collectStop') expect(phone.stop(payload.id!)?.status, 'a collection was undone').toBe('collected');
 
-    const act = nextAction();
-    if (!act) {
+    // The faults go on while the outbox drains, and end only for the last of it.
+    if (!nextAction() && (phone.unsent().length === 0 || turns.chance(0.03))) {
       troubled = false;
       await phone.sync();
       if (nextAction()) continue;
       break;
     }
-    if (admin && turn < 20 && office.chance(0.3)) meet(await interfere(world, route.id, office));
+    if (admin && turn < 20 && office.chance(0.3)) meet(await interfere(world, route, office));
     if (troubled && turns.chance(0.25)) phone.online = !phone.online;
     if (troubled && turns.chance(0.1)) (standIn.passTime(16 * 60_000), meet('token expiry'));
     // A refresh may have changed the route meanwhile, so the driver looks again.
