@@ -1,6 +1,7 @@
 import type { NotificationKind, Phrase, Resource } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import { toJson } from '../db/tables/columns';
+import type { NotificationRow } from '../db/tables/records';
 import { findRows, insertRows, type Match } from '../models/rows';
 import { announce, type Tx } from './write';
 
@@ -22,7 +23,7 @@ function usersOf(tx: Tx, to: Audience): Match<'users'> {
 /** Puts each notice in the inbox of everyone that it is for, but the person who caused it. */
 export async function notify(tx: Tx, ...notices: Notice[]): Promise<void> {
   const recipients = new Map<string, string[]>();
-  const rows = [];
+  const rows: NotificationRow[] = [];
   for (const { to, kind, words, about } of notices) {
     const key = JSON.stringify(to);
     const userIds =

@@ -48,7 +48,7 @@ export async function readLoad(db: Db, operator: Caller, routeId: string): Promi
 
 export async function listLoads({ context: { db }, caller, query }: Call<'listLoads'>): Reply<'listLoads'> {
   const { items, nextCursor } = await pageOfLoadIds(db, caller, query);
-  const loads = [];
+  const loads: (Load | undefined)[] = [];
   for (const { id } of items) loads.push(await readLoad(db, caller, id));
   return { items: distinct(loads), nextCursor };
 }
