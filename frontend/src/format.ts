@@ -1,4 +1,4 @@
-import { date as plainDate, UNIT_LABELS, type ErrorBody, type Phrase, type Total, type Unit } from '@waste/core';
+import { UNIT_LABELS, type ErrorBody, type Phrase, type Total, type Unit } from '@waste/core';
 import type { TFunction } from 'i18next';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,8 @@ function localeFor(language: string): string {
   const device = new Intl.DateTimeFormat().resolvedOptions().locale;
   return device.slice(0, 2) === language.slice(0, 2) ? device : language;
 }
+
+const isDay = (value: unknown) => /^\d{4}-\d\d-\d\d$/.test(String(value)) && Date.parse(String(value)) > 0;
 
 export function createFormat(t: TFunction, language: string, timeZone?: string) {
   const locale = localeFor(language);
@@ -25,8 +27,7 @@ export function createFormat(t: TFunction, language: string, timeZone?: string) 
   const times = new Intl.DateTimeFormat(locale, { hour: '2-digit', minute: '2-digit', timeZone });
   const quantity = (qty: string, unit: Unit) => `${numbers.format(Number(qty))} ${UNIT_LABELS[unit]}`;
   const date = (day: string) => days.format(new Date(day));
-  const shown = (value: string | number) =>
-    typeof value === 'string' && plainDate.safeParse(value).success ? date(value) : value;
+  const shown = (value: string | number) => (typeof value === 'string' && isDay(value) ? date(value) : value);
   const phrase = ({ template, values }: Phrase) =>
     t(template, { replace: Object.fromEntries(Object.entries(values).map(([name, value]) => [name, shown(value)])) });
   return {

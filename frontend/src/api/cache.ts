@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { endpoints, RESOURCES, type Endpoint, type EndpointName, type LiveMessage, type Page } from '@waste/core';
+import { RESOURCES, type EndpointName, type LiveMessage, type Page } from '@waste/core';
+import { calls } from './calls';
 import { toFailure, type Failure } from './failure';
 import type { Http } from './http';
 
@@ -27,7 +28,7 @@ const baseQuery: BaseQueryFn<Request, unknown, Failure> = async ({ name, args },
 
 /** A detail goes stale with its own record; anything else, with any record of the resources that it shows. */
 function tagsOf({ name, args }: Request) {
-  const { resources }: Endpoint = endpoints[name];
+  const { resources } = calls[name];
   return resources.map((type, i) => ({ type, id: i === 0 && 'id' in args ? String(args.id) : LIST }));
 }
 

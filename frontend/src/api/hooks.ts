@@ -1,9 +1,10 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { endpoints, type EndpointName, type Page } from '@waste/core';
+import type { EndpointName, Page } from '@waste/core';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { api, type StoreExtra } from './cache';
+import { calls } from './calls';
 import { isRetryable, toFailure, type Failure } from './failure';
 import type { Args, Http, Reply } from './http';
 
@@ -70,7 +71,7 @@ export function useWrite<Name extends EndpointName>(name: Name) {
         let outcome: Outcome<Reply<Name>>;
         try {
           outcome = { status: 'saved', data: await http.call(name, sent) };
-          dispatch(api.util.invalidateTags([...endpoints[name].resources]));
+          dispatch(api.util.invalidateTags([...calls[name].resources]));
         } catch (error) {
           const failure = toFailure(error);
           const queued = isRetryable(failure) && (await queueWrite?.(name, sent).catch(() => false));

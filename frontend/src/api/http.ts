@@ -1,14 +1,6 @@
-import {
-  endpoints,
-  SESSION_HEADER,
-  type ArgsOf,
-  type Endpoint,
-  type EndpointName,
-  type Endpoints,
-  type ReplyOf,
-  type Tokens,
-} from '@waste/core';
+import type { ArgsOf, EndpointName, Endpoints, ReplyOf, Tokens } from '@waste/core';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { calls, SESSION_HEADER } from './calls';
 import { toFailure, UNREACHABLE } from './failure';
 
 export type Args<Name extends EndpointName> = ArgsOf<Endpoints[Name]>;
@@ -81,19 +73,19 @@ export function createHttp({ serverUrl, refreshTokens, onSessionEnded, newId }: 
     args: Args<Name>,
     config: AxiosRequestConfig = {},
   ): Promise<Reply<Name>> {
-    const endpoint: Endpoint = endpoints[name];
+    const endpoint = calls[name];
     const { id = '', ...rest } = args as { id?: string };
     const request = {
       method: endpoint.method,
       url: endpoint.path.replace(':id', id),
-      [endpoint.query ? 'params' : 'data']: rest,
+      [endpoint.hasQuery ? 'params' : 'data']: rest,
       ...config,
     };
     if (endpoint.method === 'get') request.data = undefined;
     try {
-      const { data } = await (endpoint.access === 'public' ? instance.request(request) : authorized(request));
+      const { data } = await (endpoint.isPublic ? instance.request(request) : authorized(request));
       // A Wi-Fi login page answers 200 with HTML.
-      if (endpoint.reply && (typeof data !== 'object' || data === null)) throw UNREACHABLE;
+      if (endpoint.hasReply && (typeof data !== 'object' || data === null)) throw UNREACHABLE;
       return data as Reply<Name>;
     } catch (error) {
       // A refusal of a download comes in the form that was asked for.

@@ -1,5 +1,5 @@
-import { rulesFor, type Me, type Organization, type Profile } from '@waste/core';
-import { createContext, useContext, useMemo } from 'react';
+import type { Me, Organization } from '@waste/core';
+import { createContext, useContext } from 'react';
 
 export interface Session {
   me: Me;
@@ -13,10 +13,4 @@ export function useSession(): Session {
   const session = useContext(SessionContext);
   if (!session) throw new Error('useSession is for signed-in screens');
   return session;
-}
-
-/** The organisation's regulation profile, with its own fields worked in. */
-export function useRules(): Profile {
-  const { organization } = useSession();
-  return useMemo(() => rulesFor(organization), [organization]);
 }
