@@ -119,6 +119,8 @@ export const manifestDetail = manifest
     awaitedSigners: z.array(z.enum(SIGNER_ROLES)),
     /** The roles in which the caller may sign it now. */
     canSignAs: z.array(z.enum(SIGNER_ROLES)),
+    /** The fields whose correction the caller may raise. */
+    canCorrect: z.array(z.enum(CORRECTABLE_FIELDS)),
     additions: z.array(addition),
     corrections: z.array(correction),
     voided: z.object({ reason: z.string(), actorName: z.string(), at: z.string() }).nullable(),

@@ -29,7 +29,7 @@ export type Load = z.infer<typeof load>;
 /** The treatment `other` needs words in `treatmentNote`, or a code. */
 const treatmentInput = z.object({
   treatment: c.treatment,
-  treatmentCode: c.text(20).optional(),
+  treatmentCode: c.text(40).optional(),
   treatmentNote: c.text(500).optional(),
 });
 /** 0 means that nothing was rejected. A reason with no quantity rejects the whole batch. */

@@ -1,5 +1,6 @@
 import type { Organization, Resource } from '@waste/core';
 import type { Caller, Context } from '../context';
+import { inGroupCommit } from '../db/groupCommit';
 import type { Db } from '../db/tables';
 import { toJson } from '../db/tables/columns';
 import type { AuditedFact } from '../db/tables/records';
@@ -9,6 +10,7 @@ import { hashRow, sha256 } from '../hashing';
 import { appendAudit, lockOrganization, type FactRows } from '../models/audit';
 import { toOrganization } from '../models/organizations';
 import { findRow, insertRows } from '../models/rows';
+import { startFollowUps, type FollowUp } from './followUps';
 
 export interface WriteCall {
   context: Context;
@@ -35,7 +37,7 @@ export interface Tx {
   detail: Record<string, unknown>;
   facts: AuditedFact[];
   changes: Map<string, Change>;
-  afterCommit: (() => Promise<unknown>)[];
+  afterCommit: FollowUp[];
 }
 
 /** Inserts rows that are never updated, and puts their hashes in the audit chain. */
@@ -72,7 +74,7 @@ export async function write<Result extends object>(
   const clientId = (body && 'clientId' in body && body.clientId) || null;
   const digest = clientId ? digestOf(call) : '';
 
-  const { result, tx } = await context.db.transaction().execute(async (db) => {
+  const { result, tx } = await inGroupCommit(context.db, caller.orgId, async (db) => {
     await prepare?.(db);
     const head = await lockOrganization(db, caller.orgId);
     const first = clientId && (await findRow(db, 'replies', { userId: caller.id, clientId }));
@@ -115,9 +117,7 @@ export async function write<Result extends object>(
 
   if (tx) {
     context.live.publish([...tx.changes.values()]);
-    // The write stands whatever happens to these.
-    for (const task of tx.afterCommit)
-      task().catch((error: unknown) => context.log.error({ err: error }, 'A follow-up task failed'));
+    startFollowUps(context, tx.afterCommit);
   }
   return result;
 }

@@ -1,6 +1,5 @@
 import {
   compareQuantities,
-  correctingRole,
   phrase,
   qtyRejected,
   quantity,
@@ -23,6 +22,7 @@ import { notify } from '../notify';
 import { treatmentCodeError } from '../receiving/outcome';
 import { announce, write, type Tx } from '../write';
 import { loadManifest } from './content';
+import { correctableBy } from './correctors';
 import { toCorrection } from './detail';
 
 const FORMATS: Record<CorrectableField, z.ZodType<string>> = {
@@ -30,7 +30,7 @@ const FORMATS: Record<CorrectableField, z.ZodType<string>> = {
   qtyReceived: quantity,
   qtyRejected,
   treatment,
-  treatmentCode: z.string().max(20, 'This is too long'),
+  treatmentCode: z.string().toUpperCase(),
 };
 
 /** A batch's correctable fields, with earlier corrections applied. */
@@ -112,19 +112,13 @@ export async function decide(tx: Tx, correction: CorrectionRow, accept: boolean)
   });
 }
 
-/** The party who entered a figure raises its correction. An admin stands in for a driver who has left. */
-async function mayRaise(tx: Tx, manifest: ManifestRow, field: CorrectableField): Promise<boolean> {
-  if (tx.caller.role !== 'admin') return tx.caller.role === correctingRole(field);
-  const party = correctingRole(field) === 'driver' ? { id: manifest.driverId } : { facilityId: manifest.facilityId };
-  return !(await findRow(tx.db, 'users', { ...party, role: correctingRole(field), active: 1, archived: 0 }));
-}
-
 export const raiseCorrection = (call: Call<'raiseCorrection'>): Reply<'raiseCorrection'> =>
   write(call, async (tx) => {
     const { batchId, field, reason } = call.body;
     const manifest = found(await findManifest(tx.db, tx.caller, call.id));
     if (manifest.status !== 'closed') throw wrongState('not_closed', 'Only a closed manifest takes corrections');
-    if (!(await mayRaise(tx, manifest, field))) throw forbidden('Only the party who entered this can correct it');
+    if (!(await correctableBy(tx.db, tx.caller, manifest)).includes(field))
+      throw forbidden('Only the party who entered this can correct it');
     const batch = await findRow(tx.db, 'batches', { id: batchId, manifestId: manifest.id });
     if (!batch) throw invalid({ batchId: 'This batch is not on the manifest' });
     if (await findRow(tx.db, 'corrections', { manifestId: manifest.id, batchId, field, status: 'pending' }))

@@ -24,6 +24,7 @@ import { findRows } from '../../models/rows';
 import { toSignature } from '../signatures/record';
 import { linesToSign, signerRoles } from '../signatures/roles';
 import { loadManifest } from './content';
+import { correctableBy } from './correctors';
 import { signaturesOn } from './seal';
 import { lineFacts } from './settle';
 
@@ -71,6 +72,7 @@ export async function manifestDetail(
     })),
     awaitedSigners: isFinal(row.status) ? [] : awaitedSigners(lineFacts(loaded)),
     canSignAs: caller ? signerRoles(caller.role).filter((role) => linesToSign(loaded, role).length > 0) : [],
+    canCorrect: caller ? await correctableBy(db, caller, row) : [],
     corrections:
       row.status === 'closed'
         ? (await findRows(db, 'corrections', { manifestId: row.id }, 'id')).map(toCorrection)

@@ -12,6 +12,7 @@ import type { LineRow, ManifestRow } from '../../db/tables/records';
 import { nextCount } from '../../models/audit';
 import { findRows, saveChanges } from '../../models/rows';
 import { readersOf } from '../batches/settle';
+import { storeClosedPdf } from '../documents/pdf';
 import { distinct } from '../lists';
 import { notify, type Notice } from '../notify';
 import { announce, type Tx } from '../write';
@@ -64,6 +65,7 @@ async function issue(tx: Tx, { content, lines }: LoadedManifest): Promise<Partia
 }
 
 async function close(tx: Tx, { content, lines }: LoadedManifest): Promise<Partial<ManifestRow>> {
+  tx.afterCommit.push(() => storeClosedPdf(tx.context, tx.org.id, content.id));
   return { closedAt: tx.now, contentHash: await seal(tx, 'closed', { ...content, closedAt: tx.now }, lines) };
 }
 

@@ -1,0 +1,69 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { CompiledQuery } from 'kysely';
+import type { Db } from './tables';
+
+interface Job {
+  work(db: Db): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** Keeps short the wait of whoever comes next, readers on SQLite among them. */
+const MOST_IN_A_GROUP = 16;
+const [SAVE, UNDO, RELEASE] = ['savepoint job', 'rollback to savepoint job', 'release savepoint job'].map((text) =>
+  CompiledQuery.raw(text),
+) as [CompiledQuery, CompiledQuery, CompiledQuery];
+
+const queuesByDb = new WeakMap<Db, Map<string, Job[]>>();
+
+/** Runs one job of a group, and returns the function that answers it. A job that throws undoes only itself. */
+async function attempt(db: Db, job: Job): Promise<() => void> {
+  await db.executeQuery(SAVE);
+  const answer = await job.work(db).then(
+    (result) => () => job.resolve(result),
+    async (error: unknown) => {
+      // After a full disk or a lost connection there is nothing to go back to, and the whole group fails with the cause.
+      await db.executeQuery(UNDO).catch(() => Promise.reject(error));
+      return () => job.reject(error);
+    },
+  );
+  await db.executeQuery(RELEASE);
+  return answer;
+}
+
+async function commit(db: Db, jobs: Job[]): Promise<void> {
+  try {
+    const answers = await db.transaction().execute(async (transaction) => {
+      const given: (() => void)[] = [];
+      for (const job of jobs) given.push(await attempt(transaction, job));
+      return given;
+    });
+    for (const answer of answers) answer();
+  } catch (error) {
+    for (const job of jobs) job.reject(error);
+  }
+}
+
+async function drain(db: Db, queues: Map<string, Job[]>, key: string, queue: Job[]): Promise<void> {
+  while (queue.length > 0) {
+    await nextTurn();
+    await commit(db, queue.splice(0, MOST_IN_A_GROUP));
+  }
+  queues.delete(key);
+}
+
+/**
+ * Runs `work` as if in a transaction of its own, and settles only once it has committed. Work with one key runs
+ * in order, and what is waiting shares one commit: one flush to disk, and on PostgreSQL one connection of the pool.
+ */
+export function inGroupCommit<Result>(db: Db, key: string, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const queues = queuesByDb.get(db) ?? new Map<string, Job[]>();
+  queuesByDb.set(db, queues);
+  return new Promise((resolve, reject) => {
+    const queue = queues.get(key) ?? [];
+    queue.push({ work, resolve, reject });
+    if (queues.has(key)) return;
+    queues.set(key, queue);
+    void drain(db, queues, key, queue);
+  });
+}
