@@ -148,18 +148,29 @@ test.describe('on the website', () => {
     await expect(page.getByRole('table')).toBeVisible();
     const [{ key }] = (await admin.get('/organization')).customFields;
     expect((await admin.get(`/sites/${site.id}`)).fields).toEqual({ postcode: 'LS4 2AZ', [key]: 'CC-7' });
+
+    await openList(page, 'Organisation');
+    await fill(page, { 'Deadline: Not closed': '14', Depot: '53.8, -1.5' });
+    await button(page, 'Remove this field').click();
+    await save(page);
+    const settings = () => admin.get('/organization');
+    await expect
+      .poll(settings)
+      .toMatchObject({ customFields: [], requiredFields: [], deadlineDays: { close: 14 }, depotLat: 53.8 });
+    await expect(button(page, 'Save')).toBeEnabled();
+    await fill(page, { 'Deadline: Not closed': '', Depot: '' });
+    await save(page);
+    await expect.poll(async () => [(await settings()).deadlineDays, (await settings()).depotLng]).toEqual([{}, null]);
   });
 
   test('an import shows errors by row, then a preview, and only then stores', async ({ company, openSite }) => {
     const page = await openSite(company.admin, '/settings/sites/import');
     const choose = (rows: string) =>
-      page
-        .locator('input[type=file]')
-        .setInputFiles({
-          name: 'sites.csv',
-          mimeType: 'text/csv',
-          buffer: Buffer.from(`Generator;Site;Address;Latitude;Longitude\n${rows}`),
-        });
+      page.locator('input[type=file]').setInputFiles({
+        name: 'sites.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(`Generator;Site;Address;Latitude;Longitude\n${rows}`),
+      });
     await choose('Café Zoë;Kitchen;1 Mill Lane;north;-1,08');
     await expect(page.getByRole('table', { name: 'Errors' })).toContainText(/2.*Latitude.*north.*decimal degrees/);
     await expect(button(page, 'Import')).toBeDisabled();

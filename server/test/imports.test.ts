@@ -104,6 +104,22 @@ describe('storing', () => {
     expect((await admin.get('/generators?q=new')).items).toMatchObject([{ taxId: 'GB9' }]);
   });
 
+  test.each(['generic', 'england', 'us', 'brazil'])(
+    'under the %s profile every template column is known',
+    async (regulatoryProfile) => {
+      const { admin } = await createCompany(server);
+      await admin.patch('/organization', {
+        taxId: '',
+        regulatoryProfile,
+        customFields: [{ owner: 'site', key: 'gate', label: 'Address' }],
+      });
+      for (const list of ['sites', 'waste-types']) {
+        const template = await admin.get(`/imports/${list}/template`);
+        expect(await preview(list, `${template}x`, admin)).toMatchObject({ ignoredColumns: [], rows: [] });
+      }
+    },
+  );
+
   test('takes 20,000 rows, and refuses one more', async () => {
     const { admin } = await createCompany(server);
     const file = (count) => TYPES + Array.from({ length: count }, (_, i) => `C${i},Waste ${i},no,kg,`).join('\n');

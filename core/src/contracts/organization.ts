@@ -12,13 +12,15 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+export const MAX_OWN_FIELDS = 30;
+
 export const regulatorySettings = z.object({
   regulatoryProfile: z.enum(PROFILE_IDS, 'Choose a profile'),
   /** Fields that the organisation requires beyond its profile. */
   requiredFields: z.array(z.object({ owner: z.enum(FIELD_OWNERS), key: fieldKey, from: z.enum(STAGES) })).max(100),
   customFields: z
     .array(z.object({ owner: z.enum(['site', 'wasteType', 'manifest']), key: fieldKey, label: requiredText(60) }))
-    .max(30),
+    .max(MAX_OWN_FIELDS),
   /** Days, by the key of one of the profile's deadlines. */
   deadlineDays: z.record(fieldKey, z.int().min(1).max(3650)),
 });

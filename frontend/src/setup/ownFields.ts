@@ -1,4 +1,12 @@
-import { findProfile, STAGES, type FieldOwner, type FieldRule, type RegulatorySettings, type Stage } from '@waste/core';
+import {
+  findProfile,
+  MAX_OWN_FIELDS,
+  STAGES,
+  type FieldOwner,
+  type FieldRule,
+  type RegulatorySettings,
+  type Stage,
+} from '@waste/core';
 import type { TFunction } from 'i18next';
 import { useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,6 +52,7 @@ export function useOwnFields(control: Control) {
       remove: () => remove(i),
     })),
     owners: (['site', 'wasteType', 'manifest'] as const).map((value) => ({ value, label: labels[value] })),
+    isFull: fields.length >= MAX_OWN_FIELDS,
     // Values are stored by the key, so it does not follow the label, which can be changed.
     add: () => append({ label: '', owner: 'site', key: `own${http.newId().slice(-8)}` }),
   };

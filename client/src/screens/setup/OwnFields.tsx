@@ -5,7 +5,7 @@ import { Button, Card, Select, SelectField, TextField } from '../../components';
 
 export function OwnFields({ control }: { control: Control }) {
   const { t } = useTranslation();
-  const { rows, owners, add } = useOwnFields(control);
+  const { rows, owners, add, isFull } = useOwnFields(control);
   return (
     <>
       {rows.map(({ id, labelName, ownerName, remove }) => (
@@ -15,7 +15,7 @@ export function OwnFields({ control }: { control: Control }) {
           <Button small kind="neutral" icon="x" label={t('Remove this field')} onPress={remove} />
         </Card>
       ))}
-      <Button small kind="secondary" icon="plus" label={t('Add a field')} onPress={add} />
+      <Button small kind="secondary" icon="plus" label={t('Add a field')} disabled={isFull} onPress={add} />
     </>
   );
 }

@@ -3,16 +3,25 @@ import { usePositionPicker, type Locate } from '@waste/frontend';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, TextBox, useBinding, type Binding, type FrameProps } from '../../components';
+import { useCanShowMap } from '../../components/map/GoogleMap';
 import { MapView } from '../../components/MapView';
 import { location } from '../../services/location';
 
 const locate: Locate = async () => {
   if (!(await location.isAllowed(true))) return null;
-  return Promise.race([location.read(), new Promise<null>((resolve) => setTimeout(resolve, FIX_WAIT_MS, null))]);
+  // The phone's own request has no time limit.
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, FIX_WAIT_MS, null);
+    location
+      .read()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 };
 
 export function PositionField({ control, name, label, hint }: Binding<FieldValues, FieldValues> & FrameProps) {
   const { t } = useTranslation();
+  const hasMap = useCanShowMap();
   const { input, focus } = useBinding({ control, name });
   const { map, takeFromDevice, isLocating, note } = usePositionPicker(input.value, input.onChange, locate);
   return (
@@ -35,7 +44,7 @@ export function PositionField({ control, name, label, hint }: Binding<FieldValue
         busy={isLocating}
         onPress={takeFromDevice}
       />
-      <MapView {...map} />
+      {hasMap && <MapView {...map} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ import type { Call } from '../../context';
 import { ApiError } from '../../errors';
 import { findOrganization } from '../../models/organizations';
 import { write, type Tx } from '../write';
-import { readerOf } from './cells';
+import { bare, readerOf } from './cells';
 import type { Scope } from './merge';
 import { readRows, type Row } from './rows';
 import { readTable, type Column } from './table';
@@ -42,13 +42,15 @@ export class RowsRefused extends ApiError {
 
 /** The importer's own columns, then those of the organisation's profile and its own fields. */
 function columnsOf({ owner, columns }: Importer<unknown>, organization: Organization): Column[] {
-  const further = fieldsOf(rulesFor(organization), owner).filter(
-    ({ key }) => !columns.some(({ path }) => path === key),
-  );
-  return [
-    ...columns,
-    ...further.map((field) => ({ path: `fields.${field.key}`, heading: field.label, read: readerOf(field) })),
-  ];
+  const all = [...columns];
+  for (const field of fieldsOf(rulesFor(organization), owner)) {
+    if (columns.some(({ path }) => path === field.key)) continue;
+    // An organisation can give a field any label, even that of another column.
+    const isTaken = bare(field.label) === '' || all.some(({ heading }) => bare(heading) === bare(field.label));
+    const heading = isTaken ? `${field.label} (${field.key})` : field.label;
+    all.push({ path: `fields.${field.key}`, heading, read: readerOf(field) });
+  }
+  return all;
 }
 
 export async function runImport<Item>(

@@ -33,8 +33,8 @@ export const siteImporter: Importer<ImportedSite> = {
     text('contactPhone', 'Contact phone', 'Phone', 'Telephone', 'Phone number', 'Telefone'),
     text('openingHours', 'Opening hours', 'Hours', 'Horário'),
     text('accessNotes', 'Access notes', 'Notas de acesso'),
-    text('taxId', 'Generator tax ID', 'Tax ID', 'CNPJ'),
-    text('registrationNo', 'Generator registration number', 'Registration number', 'Registration no'),
+    text('generatorTaxId', 'Generator tax ID', 'Tax ID', 'CNPJ do gerador'),
+    text('generatorRegistrationNo', 'Generator registration number', 'Registration number', 'Registration no'),
   ],
 
   async plan(scope, rows) {
@@ -42,7 +42,7 @@ export const siteImporter: Importer<ImportedSite> = {
       input: generatorInput,
       keyOf: ({ legalName }) => nameKey(legalName),
       namedBy: 'legalName',
-      paths: { legalName: 'generator' },
+      paths: { legalName: 'generator', taxId: 'generatorTaxId', registrationNo: 'generatorRegistrationNo' },
     });
     const places = await startMerge(scope, sites, {
       input: siteInput,
@@ -51,7 +51,12 @@ export const siteImporter: Importer<ImportedSite> = {
       errors: (site) => positionErrors(site),
     });
     for (const row of rows) {
-      const { generator: legalName, taxId, registrationNo, ...site } = row.values;
+      const {
+        generator: legalName,
+        generatorTaxId: taxId,
+        generatorRegistrationNo: registrationNo,
+        ...site
+      } = row.values;
       const owner = owners.add(row, { legalName, taxId, registrationNo });
       if (owner?.archived) row.fault('generator', 'This one is archived');
       places.add(row, { ...site, generatorId: owner?.id ?? NO_ID });
@@ -59,12 +64,10 @@ export const siteImporter: Importer<ImportedSite> = {
 
     const names = new Map(owners.entries().map(({ item }) => [item.id, item.legalName]));
     return {
-      rows: places
-        .entries()
-        .map(({ item: { generatorId, ...site } }) => ({
-          generator: names.get(generatorId) ?? '',
-          ...withoutIds(site),
-        })),
+      rows: places.entries().map(({ item: { generatorId, ...site } }) => ({
+        generator: names.get(generatorId) ?? '',
+        ...withoutIds(site),
+      })),
       actions: places.entries().map(({ action }) => action),
       newGenerators: owners.having('create').map(({ legalName }) => legalName),
       async save(tx) {

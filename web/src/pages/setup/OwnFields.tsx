@@ -19,7 +19,7 @@ function RemovableRow({ label, onRemove, children }: { label: string; onRemove: 
 
 export function OwnFields({ control }: { control: Control }) {
   const { t } = useTranslation();
-  const { rows, owners, add } = useOwnFields(control);
+  const { rows, owners, add, isFull } = useOwnFields(control);
   return (
     <>
       {rows.map(({ id, labelName, ownerName, remove }) => (
@@ -28,7 +28,7 @@ export function OwnFields({ control }: { control: Control }) {
           <SelectField control={control} name={ownerName} label={t('Kept on')} options={owners} />
         </RemovableRow>
       ))}
-      <Button variant="outlined" startIcon={<FiPlus />} onClick={add} sx={{ justifySelf: 'start' }}>
+      <Button variant="outlined" startIcon={<FiPlus />} disabled={isFull} onClick={add} sx={{ justifySelf: 'start' }}>
         {t('Add a field')}
       </Button>
     </>

@@ -1,5 +1,5 @@
 import { Box, Button } from '@mui/material';
-import { usePositionPicker, type Locate } from '@waste/frontend';
+import { usePositionPicker, useRead, type Locate } from '@waste/frontend';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FiCrosshair } from 'react-icons/fi';
@@ -17,6 +17,8 @@ const locate: Locate = () =>
 
 export function PositionField(props: FieldProps<FieldValues>) {
   const { t } = useTranslation();
+  // The drawing that stands in for a map cannot be picked from, and says nothing of one point.
+  const hasMap = Boolean(useRead('getServerInfo', {}).data?.mapsApiKey);
   const { field } = useField(props);
   const { map, takeFromDevice, isLocating, note } = usePositionPicker(field.value ?? '', field.onChange, locate);
   return (
@@ -32,7 +34,7 @@ export function PositionField(props: FieldProps<FieldValues>) {
       >
         {t('Use my position')}
       </Button>
-      <MapView {...map} />
+      {hasMap && <MapView {...map} />}
     </Box>
   );
 }

@@ -71,7 +71,7 @@ const stack = { display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2.2
 interface Props {
   form: RecordForm;
   onSubmit: () => unknown;
-  /** Cards beside the form, or under it on a narrow screen. */
+  /** A card beside the form, or above it on a narrow screen. */
   aside?: ReactNode;
 }
 
@@ -84,6 +84,8 @@ export function RecordFields({ form, onSubmit, aside }: Props) {
         ...stack,
         gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 680px) minmax(260px, 380px)' },
         alignItems: 'start',
+        // A field that takes the focus must not lie under the button's bar.
+        '& input, & select, & textarea': { scrollMarginBlock: 120 },
         gap: 3,
       }}
     >
@@ -113,7 +115,7 @@ export function RecordFields({ form, onSubmit, aside }: Props) {
           </Box>
         </Box>
       </Form>
-      {aside && <Box sx={stack}>{aside}</Box>}
+      {aside && <Box sx={{ order: { xs: -1, lg: 0 } }}>{aside}</Box>}
     </Box>
   );
 }

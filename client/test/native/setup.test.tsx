@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { openApp, openTab, press, type, withServer } from './support/app';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const server = withServer();
+
+test("a facility takes the phone's position, and says what to do while location is denied", async () => {
+  const { admin } = await server.createCompany();
+  await openApp(server, admin);
+  await openTab('Setup');
+  await press(/^Facilities/);
+  await press('Add facility');
+  await type('Name', 'Quarry');
+
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  await press('Use my position');
+  await screen.findByText(/Allow location access/);
+
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 53.12345678, longitude: -1.5, accuracy: 8 },
+  });
+  await press('Use my position');
+  await screen.findByText('Accurate to about 8 m');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Quarry/ });
+  expect((await admin.get('/facilities?q=quarry')).items).toMatchObject([{ lat: 53.123457, lng: -1.5 }]);
+});
