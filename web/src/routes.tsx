@@ -22,7 +22,6 @@ const pages: RouteObject[] = [
   page('/', ROLES, () => import('./pages/dashboard/HomePage')),
   page('/requests', REQUESTERS, () => import('./pages/requests/RequestsPage')),
   page('/requests/new', REQUESTERS, () => import('./pages/requests/NewRequestPage')),
-  page('/requests/:id', REQUESTERS, () => import('./pages/requests/RequestPage')),
   page('/requests/:id/edit', REQUESTERS, () => import('./pages/requests/EditRequestPage')),
   page('/batches', REQUESTERS, () => import('./pages/batches/BatchesPage')),
   page('/batches/:id', ROLES, () => import('./pages/batches/BatchPage')),

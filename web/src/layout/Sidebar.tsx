@@ -4,10 +4,21 @@ import { useSession } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import { FiLogOut } from 'react-icons/fi';
 import { NavLink } from 'react-router';
+import { AuthImage } from '../components/AuthImage';
 import { Brand } from '../components/Brand';
 import { signOut } from '../store';
 import { colors } from '../styles/theme';
 import { destinationsOf } from './navigation';
+
+const LOGO = {
+  flexShrink: 0,
+  width: 40,
+  height: 40,
+  padding: 3,
+  borderRadius: 10,
+  objectFit: 'contain',
+  background: colors.card,
+} as const;
 
 const item = {
   justifyContent: 'flex-start',
@@ -26,6 +37,7 @@ const item = {
 export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
   const { t } = useTranslation();
   const { me, organization } = useSession();
+  const { name, logoPath } = organization;
   return (
     <Box
       component="nav"
@@ -33,7 +45,10 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }) {
       sx={{ display: 'flex', flexDirection: 'column', gap: 0.5, flex: 1, p: 2 }}
     >
       <Box sx={{ px: 1, pt: 0.5, pb: 3.5 }}>
-        <Brand detail={organization.name} />
+        <Brand
+          detail={name}
+          mark={logoPath && <AuthImage key={logoPath} name="getLogo" args={{}} alt="" style={LOGO} />}
+        />
       </Box>
       {destinationsOf(me.role, t).map(({ to, label, icon: Icon }) => (
         <ButtonBase key={to} component={NavLink} to={to} onClick={onNavigate} sx={item}>

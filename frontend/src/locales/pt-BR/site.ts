@@ -18,7 +18,7 @@ export const site: Record<string, string> = {
   'Which regulations apply?': 'Qual regulamentação se aplica?',
   'They decide which fields a manifest needs, and what it says.': 'Ela define os campos e os textos do manifesto.',
   'Manifest prefix': 'Prefixo dos manifestos',
-  'NH gives numbers such as {{example}}': 'NH gera números como {{example}}',
+  'The NH of {{example}}': 'O NH de {{example}}',
   'Your admin account': 'Sua conta de administrador',
   'Your name': 'Seu nome',
   'Create organisation': 'Criar organização',

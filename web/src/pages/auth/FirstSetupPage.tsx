@@ -44,7 +44,7 @@ export default function FirstSetupPage() {
             control={control}
             name="organization.manifestPrefix"
             label={t('Manifest prefix')}
-            hint={t('NH gives numbers such as {{example}}', { example: `NH-${new Date().getFullYear()}-000001` })}
+            hint={t('The NH of {{example}}', { example: `NH-${new Date().getFullYear()}-000001` })}
             slotProps={{ htmlInput: { autoCapitalize: 'characters' } }}
           />
           <SelectField control={control} name="organization.timeZone" label={t('Time zone')} options={timeZones} />

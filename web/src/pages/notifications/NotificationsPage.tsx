@@ -3,7 +3,7 @@ import type { Notification, NotificationKind, Resource, Role, Tone } from '@wast
 import { useFormat, useNotifications, useSession } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import type { IconType } from 'react-icons';
-import { FiAlertTriangle, FiBell, FiCheck, FiClipboard, FiFileText, FiPackage, FiTruck } from 'react-icons/fi';
+import { FiAlertTriangle, FiBell, FiCheck, FiFileText, FiPackage, FiTruck } from 'react-icons/fi';
 import { Link } from 'react-router';
 import { toast } from 'react-toastify';
 import { IconSquare } from '../../components/IconSquare';
@@ -14,7 +14,6 @@ import { Tag } from '../../components/StatusChip';
 import { colors } from '../../styles/theme';
 
 const ICONS: Partial<Record<Resource, IconType>> = {
-  requests: FiClipboard,
   batches: FiPackage,
   routes: FiTruck,
   manifests: FiFileText,
