@@ -5,6 +5,7 @@ import { backupCommand, restoreCommand } from './backup';
 import { demo } from './demo';
 import { explain } from './explain';
 import { newOrganization, serve } from './serve';
+import { verifyCommand } from './verify';
 
 // Whatever this program creates is for its own user alone.
 process.umask(0o077);
@@ -41,6 +42,10 @@ program
   .description('restore a backup from either database into the one that is set')
   .option('--overwrite', 'replace the records that the database holds; stop the servers first', false)
   .action((file: string, { overwrite }: { overwrite: boolean }) => restoreCommand(config(), file, overwrite));
+program
+  .command('verify')
+  .description('check the audit chain and the stored files, and exit with 1 on damage; servers may be running')
+  .action(() => verifyCommand(config()));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(explain(error));

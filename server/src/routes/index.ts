@@ -14,7 +14,8 @@ import { outboxRoutes } from './outbox';
 import { recordRoutes } from './record';
 import { systemRoutes } from './system';
 
-export const handlers: Handlers = {
+/** A contract with no handler fails to compile here. */
+export const handlers: Required<Handlers> = {
   ...systemRoutes,
   ...accountRoutes,
   ...recordRoutes,
