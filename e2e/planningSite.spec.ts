@@ -4,6 +4,7 @@ import { expect, pick, test } from './support/fixtures';
 import { centreOf, dayAfter, expectOrder, onlyRoute, requestsAt, sitesOf } from './support/plans';
 
 const TALL = { viewport: { width: 1360, height: 1300 } };
+const THIRTY = Array.from({ length: 30 }, (_, i) => 10 + i);
 const saveButton = (page) => page.getByRole('button', { name: 'Save route' });
 
 test('check 3: a route planned for tomorrow schedules the request, and reaches the driver', async ({
@@ -91,11 +92,9 @@ test('stops are ordered by dragging, by keyboard and by distance, and saved in t
   await site.mouse.up();
   await expectOrder(site, [2, 3, 1, 4]);
 
-  await site.getByLabel(/^Move Yard 4/).press('Space');
-  await expect(site.getByText('Yard 4 is stop 4 of 4')).toBeAttached();
-  await site.keyboard.press('ArrowUp');
+  await site.getByLabel(/^Move Yard 4/).focus();
+  for (const key of ['ArrowDown', 'ArrowUp', 'ArrowUp', 'ArrowDown']) await site.keyboard.press(key);
   await expect(site.getByText('Yard 4 is stop 3 of 4')).toBeAttached();
-  await site.keyboard.press('Space');
   await expectOrder(site, [2, 3, 4, 1]);
   await expect(site.getByLabel(/^Move Yard 4/)).toBeFocused();
 
@@ -107,6 +106,20 @@ test('stops are ordered by dragging, by keyboard and by distance, and saved in t
 
   await saveButton(site).click();
   expect(sitesOf(await onlyRoute(company))).toEqual(['Yard 2', 'Yard 3', 'Yard 4', 'Yard 1']);
+});
+
+test('the arrow keys carry a stop down a route that is longer than its list shows', async ({ company, openSite }) => {
+  const route = await company.plan(await requestsAt(company, THIRTY));
+  const site = await openSite(company.admin, `/routes/${route.id}/edit`);
+  await site.getByLabel(/^Move Yard 10/).focus();
+  for (let number = 2; number <= 25; number++) {
+    await site.keyboard.press('ArrowDown');
+    await expect(site.getByText(`Yard 10 is stop ${number} of 30`)).toBeAttached();
+  }
+  await expect(site.getByLabel(/^Move Yard 10/)).toBeInViewport();
+  await saveButton(site).click();
+  await expect(site).toHaveURL(`/routes/${route.id}`);
+  expect(sitesOf(await onlyRoute(company)).indexOf('Yard 10')).toBe(24);
 });
 
 test('the calendar puts the overdue first, and a picked request that is taken elsewhere is pointed out', async ({
@@ -136,10 +149,7 @@ test('the calendar puts the overdue first, and a picked request that is taken el
 });
 
 test('a request that arrives above the ones in view does not move them', async ({ company, openSite }) => {
-  await requestsAt(
-    company,
-    Array.from({ length: 30 }, (_, i) => 10 + i),
-  );
+  await requestsAt(company, THIRTY);
   const site = await openSite(company.admin, '/plan');
   const open = site.getByRole('region', { name: 'Open requests' });
   await open.getByText('Yard 10').hover();

@@ -1,4 +1,5 @@
-import { HEARTBEAT_MS, type LiveMessage, type Resource } from '@waste/core';
+import type { LiveMessage, Resource } from '@waste/core';
+import { HEARTBEAT_MS } from '../api/calls';
 import { readStream, type StreamOptions } from './stream';
 
 /** `refresh` means that anything may have changed: it is a poll, or the catching up after a gap. */

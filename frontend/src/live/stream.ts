@@ -1,6 +1,7 @@
-import { endpoints, liveMessage, type LiveMessage } from '@waste/core';
+import { RESOURCES, type LiveMessage } from '@waste/core';
 import { createParser } from 'eventsource-parser';
 import type { Http } from '../api';
+import { calls } from '../api/calls';
 
 /** As much of `fetch` as a stream needs. The phone passes Expo's, since React Native's own cannot stream. */
 export type StreamFetch = (
@@ -19,7 +20,7 @@ export interface StreamOptions {
 
 /** Reads one connection until it ends. Rejects if it cannot be opened, or breaks. */
 export async function readStream({ http, fetch, signal, onSignOfLife, onMessage }: StreamOptions): Promise<void> {
-  const { path, produces } = endpoints.stream;
+  const { path, produces = '' } = calls.stream;
   const open = (token: string) =>
     fetch(`${http.serverUrl()}/api${path}`, {
       headers: { Accept: produces, Authorization: `Bearer ${token}` },
@@ -36,8 +37,8 @@ export async function readStream({ http, fetch, signal, onSignOfLife, onMessage 
   const parser = createParser({
     onEvent({ data }) {
       // A newer server may name a resource that this version does not know.
-      const message = liveMessage.safeParse(JSON.parse(data));
-      if (message.success) onMessage(message.data);
+      const message = JSON.parse(data) as LiveMessage;
+      if (RESOURCES.includes(message.resource)) onMessage(message);
     },
   });
   const reader = response.body.getReader();

@@ -59,8 +59,7 @@ export const planning: Record<string, string> = {
   'Remove {{site}}': 'Remover {{site}}',
   'Remove from the route': 'Remover da rota',
   '{{site}} is stop {{number}} of {{total}}': '{{site}} é a parada {{number}} de {{total}}',
-  'Press Space to lift this stop, the arrow keys to move it, and Space again to put it down.':
-    'Pressione Espaço para pegar esta parada, as setas para movê-la e Espaço de novo para soltá-la.',
+  'Press the up and down arrow keys to move this stop.': 'Use as setas para cima e para baixo para mover esta parada.',
   'Manifest details of {{site}}': 'Dados do manifesto de {{site}}',
   'Manifest details hold for every stop on that manifest, and are saved with the route.':
     'Os dados do manifesto valem para todas as suas paradas e são salvos com a rota.',

@@ -1,7 +1,6 @@
 import {
   closestCenter,
   DndContext,
-  KeyboardSensor,
   PointerSensor,
   useSensor,
   useSensors,
@@ -9,18 +8,17 @@ import {
   type Modifier,
   type UniqueIdentifier,
 } from '@dnd-kit/core';
-import { SortableContext, sortableKeyboardCoordinates, verticalListSortingStrategy } from '@dnd-kit/sortable';
+import { SortableContext, verticalListSortingStrategy } from '@dnd-kit/sortable';
 import { styled } from '@mui/material';
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import type { Planner, PlanStop } from '@waste/frontend';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { colors } from '../../styles/theme';
+import { colors, unseen } from '../../styles/theme';
 import { rowStyle } from './rowStyle';
 import { StopRow, WorkedRow } from './StopRow';
 
 const ROW_HEIGHT = 64;
-const KEYBOARD = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior: 'instant' } as const;
 const UP_AND_DOWN: Modifier[] = [({ transform }) => ({ ...transform, x: 0 })];
 
 const Scroller = styled('div')({
@@ -46,16 +44,18 @@ const Scroller = styled('div')({
     '&:hover': { background: colors.border, color: colors.text },
     '@media (pointer: coarse)': { width: 44 },
   },
-  '.handle': { cursor: 'grab', touchAction: 'none' },
+  // The margin keeps it clear of the header and the Save bar.
+  '.handle': { cursor: 'grab', touchAction: 'none', scrollMarginBlock: 90 },
 });
 
-/** The route's stops, moved by dragging their handles, or by Space and the arrow keys. */
+/** The route's stops, moved by dragging their handles, or by the arrow keys. */
 export function StopOrder({ planner, onDetails }: { planner: Planner; onDetails: (stop: PlanStop) => void }) {
   const { t } = useTranslation();
   const { worked, stops } = planner;
   const ids = useMemo(() => stops.map(({ id }) => id), [stops]);
   const indexOf = (id: UniqueIdentifier) => ids.indexOf(String(id));
   const [dragged, setDragged] = useState<number[]>([]);
+  const [nudged, setNudged] = useState('');
   const scroller = useRef<HTMLDivElement>(null);
   const count = worked.length + stops.length;
   const virtualizer = useVirtualizer({
@@ -81,11 +81,22 @@ export function StopOrder({ planner, onDetails }: { planner: Planner; onDetails:
     onDragEnd: ({ active, over }) => whereIs(active.id, over?.id),
     onDragCancel: ({ active }) => whereIs(active.id),
   };
-  const draggable = t('Press Space to lift this stop, the arrow keys to move it, and Space again to put it down.');
+  const draggable = t('Press the up and down arrow keys to move this stop.');
+
+  function nudge(id: string, by: 1 | -1) {
+    const neighbour = ids[indexOf(id) + by];
+    if (!neighbour) return;
+    planner.move(indexOf(id), indexOf(neighbour));
+    setNudged(whereIs(id, neighbour));
+  }
+  // By the focused handle, since the page may have to scroll as well as the list.
+  useLayoutEffect(() => {
+    if (nudged) document.activeElement?.scrollIntoView({ block: 'nearest' });
+  }, [nudged]);
 
   return (
     <DndContext
-      sensors={useSensors(useSensor(PointerSensor), useSensor(KeyboardSensor, KEYBOARD))}
+      sensors={useSensors(useSensor(PointerSensor))}
       collisionDetection={closestCenter}
       modifiers={UP_AND_DOWN}
       accessibility={{ announcements, screenReaderInstructions: { draggable } }}
@@ -103,11 +114,14 @@ export function StopOrder({ planner, onDetails }: { planner: Planner; onDetails:
               const place = { number: index + 1, total: count, top: start };
               const [fixed, stop] = [worked[index], stops[index - worked.length]];
               if (fixed) return <WorkedRow key={fixed.id} stop={fixed} place={place} />;
-              return stop && <StopRow key={stop.id} {...{ stop, place, planner, onDetails }} />;
+              return stop && <StopRow key={stop.id} {...{ stop, place, planner, onDetails }} onNudge={nudge} />;
             })}
           </ol>
         </Scroller>
       </SortableContext>
+      <span role="status" style={unseen}>
+        {nudged}
+      </span>
     </DndContext>
   );
 }

@@ -36,9 +36,10 @@ interface Props {
   place: Place;
   planner: Planner;
   onDetails: (stop: PlanStop) => void;
+  onNudge: (id: string, by: 1 | -1) => void;
 }
 
-export function StopRow({ stop, place, planner, onDetails }: Props) {
+export function StopRow({ stop, place, planner, onDetails, onNudge }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const sortable = useSortable({ id: stop.id, attributes: { roleDescription: t('handle') } });
@@ -61,6 +62,11 @@ export function StopRow({ stop, place, planner, onDetails }: Props) {
         aria-label={t('Move {{site}}', { site })}
         {...sortable.attributes}
         {...sortable.listeners}
+        onKeyDown={(event) => {
+          if (event.key !== 'ArrowUp' && event.key !== 'ArrowDown') return;
+          event.preventDefault();
+          onNudge(stop.id, event.key === 'ArrowUp' ? -1 : 1);
+        }}
       >
         <FiMenu aria-hidden />
       </button>
