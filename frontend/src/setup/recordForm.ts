@@ -41,7 +41,8 @@ export function useRecordForm<Stored extends { version: number }>(options: Optio
     },
   });
   // Reading `dirtyFields` makes the form track them, which keeping the typed values needs.
-  const { isDirty, dirtyFields: _tracked } = form.formState;
+  void form.formState.dirtyFields;
+  const { isDirty } = form.formState;
   const values = useWatch({ control: form.control });
 
   // A newer version is taken in unless it would pass unseen under what is being typed. Then the save is refused once.
