@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import { createApp } from './app';
 import { dataPaths, type Config } from './config';
 import type { Context } from './context';
@@ -14,9 +15,11 @@ import { postgresBus } from './gateways/postgresBus';
 import { loadSigningKey } from './gateways/signingKey';
 import { createLog } from './log';
 import { startAccountUpkeep } from './services/accounts/upkeep';
+import { followUpsDone } from './services/followUps';
 
 /** How long requests in progress get to finish at shutdown. */
 const DRAIN_MS = 20_000;
+const FOLLOW_UP_MS = 5_000;
 
 export async function openContext(config: Config, overrides: Partial<Context> = {}): Promise<Context> {
   const paths = dataPaths(config);
@@ -37,9 +40,11 @@ export async function openContext(config: Config, overrides: Partial<Context> = 
   };
 }
 
-export async function closeContext({ live, db }: Context): Promise<void> {
-  await live.close();
-  await db.destroy();
+export async function closeContext(context: Context): Promise<void> {
+  // A mail or a PDF that is cut short here is made up for later.
+  await Promise.race([followUpsDone(context), pause(FOLLOW_UP_MS, undefined, { ref: false })]);
+  await context.live.close();
+  await context.db.destroy();
 }
 
 export interface Listening {

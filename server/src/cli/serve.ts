@@ -40,6 +40,8 @@ export async function serveUntilStopped(context: Context, greeting: () => Promis
   console.log('Finishing the requests in progress, then stopping.');
   await listening.close();
   await closeContext(context);
+  // A mail server that has stopped answering would otherwise hold the process for minutes.
+  process.exit();
 }
 
 const inviteToSetUp = async (context: Context) =>

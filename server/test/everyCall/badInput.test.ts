@@ -2,6 +2,7 @@ import { endpoints } from '@waste/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as z from 'zod';
+import { followUpsDone } from '../../src/services/followUps';
 import { startServer } from '../support/server';
 import { CALLS } from './calls';
 import { createTenant, send, storedRecords, withValue } from './support';
@@ -76,7 +77,11 @@ test.each(withInput)('%s answers bad input with a 4xx, and changes nothing', asy
   const { roles, prepare } = CALLS[name];
   const company = await createTenant(server);
   const user = company.users[roles[0]];
-  const auditRows = async () => (await server.context.db.selectFrom('audit').select('seq').execute()).length;
+  async function auditRows() {
+    await followUpsDone(server.context);
+    const count = server.context.db.selectFrom('audit').select(({ fn }) => fn.countAll().as('rows'));
+    return (await count.executeTakeFirst()).rows;
+  }
   let valid = await prepare(company, user);
 
   async function attempt({ path, value }) {

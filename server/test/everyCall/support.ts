@@ -4,6 +4,7 @@ import { endpoints } from '@waste/core';
 import yauzl from 'yauzl';
 import { insertLinks } from '../../src/models/links';
 import { linkUrl, newLink } from '../../src/services/accounts/links';
+import { followUpsDone } from '../../src/services/followUps';
 import { createCompany, tokenOf } from '../support/company';
 import { digestTables } from '../support/scratch';
 
@@ -60,9 +61,13 @@ export async function unzip(bytes) {
   return files;
 }
 
-/** Left out: what changes by itself (mail going out, a PDF being stored), or with any request at all. */
-const NOT_RECORDS = ['attempts', 'lastSeenAt', 'mailDueAt', 'mailAttempts', 'pdfPath'];
-export const storedRecords = (server) => digestTables(server.context.db, NOT_RECORDS);
+/** Left out: what changes by itself as mail goes out, or with any request at all. */
+const NOT_RECORDS = ['attempts', 'lastSeenAt', 'mailDueAt', 'mailAttempts'];
+
+export async function storedRecords({ context }) {
+  await followUpsDone(context);
+  return digestTables(context.db, NOT_RECORDS);
+}
 
 /** A copy of `value` with `replacement` at `path`, and any objects or arrays on the way that it lacked. */
 export function withValue(value, [key, ...rest], replacement) {
