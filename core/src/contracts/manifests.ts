@@ -12,7 +12,7 @@ export const manifest = z
     orgId: z.string(),
     number: z.string().nullable(),
     status: z.enum(MANIFEST_STATUSES),
-    /** The day of issue in the organisation's time zone; for a draft, the day that it was opened. */
+    /** The day of issue in the organisation's time zone; for a draft, its route's day. */
     date: z.string(),
     generatorId: z.string(),
     generatorName: z.string(),

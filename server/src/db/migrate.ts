@@ -5,6 +5,7 @@ import * as accounts from './migrations/002-accounts';
 import * as records from './migrations/003-records';
 import * as dashboard from './migrations/004-dashboard';
 import { isPostgres } from './open';
+import { writePlannerStatistics } from './plannerStatistics';
 import type { Db } from './tables';
 
 // Kysely's Migrator is not used: it cannot join a restore's transaction, and on SQLite a crash leaves it half done.
@@ -43,6 +44,7 @@ export async function migrateTo(tx: Db, target: number): Promise<void> {
     await migration.up(tx as Kysely<unknown>);
     await sql`insert into migrations values (${current + index + 1}, ${new Date().toISOString()})`.execute(tx);
   }
+  if (!isPostgres(tx)) await writePlannerStatistics(tx);
 }
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,4 +1,5 @@
-import type { EventType, Page } from '@waste/core';
+import { BATCH_STEPS, type EventType, type Page } from '@waste/core';
+import { sql } from 'kysely';
 import type { Caller } from '../context';
 import type { Db } from '../db/tables';
 import type { EventRow } from '../db/tables/records';
@@ -24,6 +25,14 @@ export async function pageOfEvents(
     'events',
     filters.id || filters.batchId ? filters : { ...indexed, ...filters },
   );
+  // Repeating the condition of the index of unusual events lets the planner use it.
+  if (filters.type && !BATCH_STEPS.some((step) => step === filters.type)) {
+    query = query.where('events.orgId', '=', caller.orgId).where(
+      'type',
+      'not in',
+      BATCH_STEPS.map((step) => sql.lit(step)),
+    );
+  }
   if (cursor) query = query.where('position', '<', cursor);
   return toPage(
     await query

@@ -1,9 +1,9 @@
 import type { ManifestFilters, Page } from '@waste/core';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../context';
 import type { Db } from '../db/tables';
 import type { ManifestRow } from '../db/tables/records';
-import { matching, toPage, type PageQuery } from './paging';
+import { byStatus, matching, mergePages, toPage, type PageQuery } from './paging';
 import { findRows } from './rows';
 import { findInScope, scopeOf } from './scope';
 
@@ -16,73 +16,88 @@ const bareCode = (code: string) => code.toUpperCase().replace(/[\s*.]/g, '');
 /** `overdueBy` is the last day of issue that is overdue today. Without it, nothing is. */
 export type ManifestQuery = ManifestFilters & PageQuery & { overdueBy?: string | undefined };
 
-/** Newest first, by date and then by id. */
-export async function pageOfManifests(db: Db, caller: Caller, search: ManifestQuery): Promise<Page<ManifestRow>> {
-  const {
-    limit,
-    cursor,
-    status,
-    generatorId,
-    facilityId,
-    vehicleId,
-    routeId,
-    number,
-    from,
-    to,
-    siteId,
-    wasteTypeId,
-    code,
-    attention,
-  } = search;
-  let query = matching(db.selectFrom('manifests').selectAll(), 'manifests', scopeOf(caller));
-  query = matching(query, 'manifests', { status, generatorId, facilityId, vehicleId, routeId });
-  if (from) query = query.where('date', '>=', from);
-  if (to) query = query.where('date', '<=', to);
-  if (cursor)
-    query = query.where((row) =>
-      row(row.refTuple('date', 'id'), '<', row.tuple(cursor.slice(0, 10), cursor.slice(11))),
-    );
+const cursorOf = (row: ManifestRow) => `${row.date}_${row.id}`;
 
+/** The manifests in scope that pass every filter but those of status, dates and lines. */
+function filtered(db: Db, caller: Caller, search: ManifestQuery) {
+  const { generatorId, facilityId, vehicleId, routeId, number, attention } = search;
+  let query = matching(db.selectFrom('manifests').selectAll('manifests'), 'manifests', scopeOf(caller));
+  query = matching(query, 'manifests', { generatorId, facilityId, vehicleId, routeId });
   if (number) {
     const own = db.selectFrom('manifests').select('id').where('orgId', '=', caller.orgId);
     const ours = /^\d{1,9}$/.test(number)
       ? own.where('sequence', '=', Number(number))
       : own.where('number', '=', number.toUpperCase());
-    query = query.where('id', 'in', ours.unionAll(own.where('officialNumber', 'in', [number, number.toUpperCase()])));
-  }
-  if (siteId) query = query.where('id', 'in', db.selectFrom('lines').select('manifestId').where('siteId', '=', siteId));
-
-  const holding = (ids: string[]) =>
-    query.where((manifest) =>
-      manifest.exists(
-        manifest
-          .selectFrom('lines')
-          .select('lines.id')
-          .whereRef('manifestId', '=', 'manifests.id')
-          .where('wasteTypeId', 'in', ids),
-      ),
+    query = query.where(
+      'manifests.id',
+      'in',
+      ours.unionAll(own.where('officialNumber', 'in', [number, number.toUpperCase()])),
     );
-  if (wasteTypeId) query = holding([wasteTypeId]);
-  if (code) {
-    const types = (await findRows(db, 'wasteTypes', { orgId: caller.orgId })).filter(
-      (type) => bareCode(type.code) === bareCode(code),
-    );
-    if (types.length === 0) return { items: [], nextCursor: null };
-    query = holding(types.map((type) => type.id));
   }
+  // These few have indexes of their own, by organisation.
+  const few = query.where('manifests.orgId', '=', caller.orgId);
+  if (attention === 'missing') return matching(few, 'manifests', { incomplete: true });
+  if (attention === 'correction') return few.where('pendingCorrections', '>', sql.lit(0));
+  if (attention === 'variance')
+    return matching(caller.role === 'generator' ? query : few, 'manifests', { varianceFlag: true });
+  return attention === 'overdue' ? query.where('manifests.date', '<=', search.overdueBy ?? '') : query;
+}
 
-  if (attention === 'overdue')
-    query = query.where('status', 'in', ['issued', 'in_transit']).where('date', '<=', search.overdueBy ?? '');
-  if (attention === 'missing') query = matching(query, 'manifests', { incomplete: true });
-  if (attention === 'variance') query = matching(query, 'manifests', { varianceFlag: true });
-  if (attention === 'correction') query = query.where('pendingCorrections', '>', sql.lit(0));
+/** A manifest is wanted if one of its lines matches one of these. Undefined if lines are not asked about. */
+async function wantedLines(db: Db, orgId: string, { siteId, wasteTypeId, code }: ManifestQuery) {
+  if (!code) return siteId || wasteTypeId ? [{ siteId, wasteTypeId }] : undefined;
+  const types = await findRows(db, 'wasteTypes', { orgId, ...(wasteTypeId && { id: wasteTypeId }) });
+  return types
+    .filter((type) => bareCode(type.code) === bareCode(code))
+    .map((type) => ({ siteId, wasteTypeId: type.id }));
+}
 
-  const rows = await query
-    .orderBy('date', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => `${row.date}_${row.id}`);
+async function fetchByDate<DB, TB extends keyof DB>(
+  query: SelectQueryBuilder<DB, TB, ManifestRow>,
+  [dateColumn, idColumn]: [string, string],
+  { from, to, cursor, limit }: ManifestQuery,
+): Promise<Page<ManifestRow>> {
+  const [date, id] = [sql.ref(dateColumn), sql.ref(idColumn)];
+  let within = from ? query.where(date, '>=', from) : query;
+  // An index is entered at only one upper bound, so a cursor stands in for a later last day.
+  if (cursor && (!to || cursor.slice(0, 10) <= to))
+    within = within.where(sql<boolean>`(${date}, ${id}) < (${cursor.slice(0, 10)}, ${cursor.slice(11)})`);
+  else if (to) within = within.where(date, '<=', to);
+  return toPage(
+    await within
+      .orderBy(date, 'desc')
+      .orderBy(id, 'desc')
+      .limit(limit + 1)
+      .execute(),
+    limit,
+    cursorOf,
+  );
+}
+
+/** Newest first, by date and then by id. */
+export async function pageOfManifests(db: Db, caller: Caller, search: ManifestQuery): Promise<Page<ManifestRow>> {
+  const underWay = ['issued', 'in_transit'];
+  const statuses =
+    search.attention === 'overdue'
+      ? (search.status ?? underWay).filter((status) => underWay.includes(status))
+      : search.status;
+  const lines = await wantedLines(db, caller.orgId, search);
+
+  const pages = byStatus(filtered(db, caller, search), 'manifests', caller.orgId, statuses).flatMap((query) => {
+    if (!lines) return fetchByDate(query, ['manifests.date', 'manifests.id'], search);
+    // A line repeats its manifest's date, so that the lines of a site or a waste type can be read in order.
+    const firstOfItsKind = (wanted: (typeof lines)[number]) =>
+      matching(query.innerJoin('lines', 'lines.manifestId', 'manifests.id'), 'lines', wanted).where((row) => {
+        const earlier = row
+          .selectFrom('lines as earlier')
+          .select('earlier.id')
+          .whereRef('earlier.manifestId', '=', 'lines.manifestId')
+          .whereRef('earlier.id', '<', 'lines.id');
+        return row.not(row.exists(matching(earlier, 'earlier', wanted)));
+      });
+    return lines.map((wanted) => fetchByDate(firstOfItsKind(wanted), ['lines.date', 'lines.manifestId'], search));
+  });
+  return mergePages(await Promise.all(pages), search.limit, cursorOf);
 }
 
 /** Open manifests that an edit in Setup can complete or change: those lacking a field, and replacement drafts. */

@@ -48,3 +48,53 @@ export function matching<DB, TB extends keyof DB, Row>(
   }
   return filtered;
 }
+
+/** Joins pages of one list that were fetched from the same cursor. An item that is in several counts once. */
+export function mergePages<Row>(pages: Page<Row>[], limit: number, cursorOf: (row: Row) => string): Page<Row> {
+  if (pages.length === 1 && pages[0]) return pages[0];
+  const rows = new Map(pages.flatMap((page) => page.items.map((row) => [cursorOf(row), row] as const)));
+  const items = [...rows].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, row]) => row);
+  const merged = toPage(items, limit, cursorOf);
+  const last = merged.items.at(-1);
+  return pages.some((page) => page.nextCursor) && last ? { ...merged, nextCursor: cursorOf(last) } : merged;
+}
+
+/** The status that nearly all rows of a table end in. */
+const USUAL_STATUS = {
+  requests: 'done',
+  batches: 'disposed',
+  routes: 'completed',
+  stops: 'collected',
+  manifests: 'closed',
+};
+
+/**
+ * One query for each status that is asked for, so that each reads an index in order, however long the history.
+ * A rare status is found in the organisation's index of statuses. For the usual one that index is no help,
+ * so its test is worded in a way that SQLite does not look up.
+ */
+export function byStatus<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  table: keyof typeof USUAL_STATUS,
+  orgId: string,
+  statuses: string[] | undefined,
+): SelectQueryBuilder<DB, TB, Row>[] {
+  const usual = (status: string) => query.where(sql<boolean>`not (${sql.ref(`${table}.status`)} <> ${status})`);
+  return (
+    statuses?.map((status) =>
+      status === USUAL_STATUS[table] ? usual(status) : matching(query, table, { orgId, status }),
+    ) ?? [query]
+  );
+}
+
+export async function fetchMergedPage<DB, TB extends keyof DB, Row extends { id: string }>(
+  queries: SelectQueryBuilder<DB, TB, Row>[],
+  column: string,
+  page: PageQuery,
+): Promise<Page<Row>> {
+  return mergePages(
+    await Promise.all(queries.map((query) => fetchPage(query, column, page))),
+    page.limit,
+    (row) => row.id,
+  );
+}

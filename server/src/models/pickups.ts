@@ -1,7 +1,7 @@
 import type { Batch, BatchStatus, Page, PickupRequest, RequestStatus, Stop, StopStatus } from '@waste/core';
 import type { Caller } from '../context';
 import type { Db } from '../db/tables';
-import { fetchPage, mapPage, matching, type PageQuery } from './paging';
+import { byStatus, fetchMergedPage, mapPage, matching, type PageQuery } from './paging';
 import { scopeOf } from './scope';
 
 // Requests, batches and stops as lists show them: each with the names of its generator, site and waste type.
@@ -43,10 +43,13 @@ export async function readRequest(db: Db, id: string): Promise<PickupRequest> {
 export async function pageOfRequests(
   db: Db,
   caller: Caller,
-  { limit, cursor, ...filters }: PageQuery & PickupFilters & { status?: RequestStatus[] | undefined },
+  { limit, cursor, status, ...filters }: PageQuery & PickupFilters & { status?: RequestStatus[] | undefined },
 ): Promise<Page<PickupRequest>> {
   const query = matching(matching(requestsQuery(db), 'requests', scopeOf(caller)), 'requests', filters);
-  return mapPage(await fetchPage(query, 'requests.id', { limit, cursor }), withHazard);
+  return mapPage(
+    await fetchMergedPage(byStatus(query, 'requests', caller.orgId, status), 'requests.id', { limit, cursor }),
+    withHazard,
+  );
 }
 
 function batchesQuery(db: Db) {
@@ -88,16 +91,21 @@ interface BatchFilters extends PickupFilters {
 export async function pageOfBatches(
   db: Db,
   caller: Caller,
-  { limit, cursor, manifestId, ...filters }: PageQuery & BatchFilters,
+  { limit, cursor, status, manifestId, ...filters }: PageQuery & BatchFilters,
 ): Promise<Page<Batch>> {
   let query = matching(matching(batchesQuery(db), 'batches', scopeOf(caller)), 'batches', filters);
+  // Open rejections have an index of their own, by organisation.
+  if (filters.rejectionOpen) query = query.where('batches.orgId', '=', caller.orgId);
   if (manifestId)
     query = query.where(
       'batches.id',
       'in',
       db.selectFrom('lines').select('batchId').where('lines.manifestId', '=', manifestId),
     );
-  return mapPage(await fetchPage(query, 'batches.id', { limit, cursor }), toBatch);
+  return mapPage(
+    await fetchMergedPage(byStatus(query, 'batches', caller.orgId, status), 'batches.id', { limit, cursor }),
+    toBatch,
+  );
 }
 
 function stopsQuery(db: Db) {
@@ -148,11 +156,12 @@ interface StopFilters {
 export async function pageOfStops(
   db: Db,
   caller: Caller,
-  { limit, cursor, ...filters }: PageQuery & StopFilters,
+  { limit, cursor, status, ...filters }: PageQuery & StopFilters,
 ): Promise<Page<Stop>> {
   const onRoutes = stopsQuery(db)
     .innerJoin('routes', 'routes.id', 'stops.routeId')
     .where('removedInVersion', 'is', null);
   const scoped = matching(onRoutes.where('stops.orgId', '=', caller.orgId), 'routes', scopeOf(caller));
-  return mapPage(await fetchPage(matching(scoped, 'stops', filters), 'stops.id', { limit, cursor }), withHazard);
+  const queries = byStatus(matching(scoped, 'stops', filters), 'stops', caller.orgId, status && [status]);
+  return mapPage(await fetchMergedPage(queries, 'stops.id', { limit, cursor }), withHazard);
 }

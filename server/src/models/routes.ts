@@ -1,7 +1,7 @@
 import type { Page, Route, RouteStatus, StopStatus } from '@waste/core';
 import type { Caller } from '../context';
 import type { Db } from '../db/tables';
-import { fetchPage, matching, type PageQuery } from './paging';
+import { byStatus, fetchMergedPage, fetchPage, matching, type PageQuery } from './paging';
 import { runPrepared } from './rows';
 import { scopeOf } from './scope';
 
@@ -47,12 +47,10 @@ interface RouteFilters {
 export function pageOfRoutes(
   db: Db,
   caller: Caller,
-  { limit, cursor, ...filters }: PageQuery & RouteFilters,
+  { limit, cursor, status, ...filters }: PageQuery & RouteFilters,
 ): Promise<Page<RouteHead>> {
-  return fetchPage(matching(matching(routesQuery(db), 'routes', scopeOf(caller)), 'routes', filters), 'routes.id', {
-    limit,
-    cursor,
-  });
+  const query = matching(matching(routesQuery(db), 'routes', scopeOf(caller)), 'routes', filters);
+  return fetchMergedPage(byStatus(query, 'routes', caller.orgId, status), 'routes.id', { limit, cursor });
 }
 
 /** A driver's unfinished routes up to a day, and any other whose waste is still on their truck. */

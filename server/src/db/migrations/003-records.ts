@@ -21,7 +21,7 @@ const TABLES = {
     plate facilityName driverName fields officialNumber? hazardous:int lineCount:int varianceFlag:int discrepancyFlag:int
     missingFields incomplete:int additionCount:int pendingCorrections:int contentHash? verifyToken voided replacesId?
     replacedById? pdfPath? issuedAt? closedAt? createdAt`,
-  lines: `manifestId>manifests stopId driverId siteId wasteTypeId batchId? active:int generatorSignatureId?
+  lines: `manifestId>manifests date stopId driverId siteId wasteTypeId batchId? active:int generatorSignatureId?
     transporterSignatureId? receiverSignatureId?`,
   seals: 'manifestId>manifests stage content',
   additions: 'manifestId>manifests addition',
@@ -46,6 +46,7 @@ const INDEXES: [table: string, columns: string, options?: { unique?: true; where
   ['routes', 'facilityId id'],
   ['routeVersions', 'routeId version', { unique: true }],
   ['stops', 'orgId id'],
+  ['stops', 'orgId status id'],
   ['stops', 'routeId'],
   ['stops', 'requestId'],
   // A request has at most one live stop.
@@ -64,6 +65,11 @@ const INDEXES: [table: string, columns: string, options?: { unique?: true; where
   ['events', 'batchId position'],
   ['events', 'orgId position'],
   ['events', 'generatorId position'],
+  [
+    'events',
+    'orgId type position',
+    { where: `type not in ('requested', 'scheduled', 'collected', 'in_transit', 'received', 'disposed')` },
+  ],
   ['photos', 'batchId'],
   ['manifests', 'orgId date id'],
   ['manifests', 'orgId status date id'],
@@ -79,7 +85,8 @@ const INDEXES: [table: string, columns: string, options?: { unique?: true; where
   ['manifests', 'orgId date id', { where: '"varianceFlag" = 1' }],
   ['manifests', 'orgId date id', { where: '"pendingCorrections" > 0' }],
   ['lines', 'manifestId'],
-  ['lines', 'siteId'],
+  ['lines', 'siteId date manifestId'],
+  ['lines', 'wasteTypeId date manifestId'],
   ['lines', 'stopId driverId', { unique: true, where: 'active = 1' }],
   ['seals', 'manifestId stage', { unique: true }],
   ['additions', 'manifestId'],

@@ -190,6 +190,8 @@ export interface ManifestRow extends Owned, Assignment {
 /** One stop's place on a manifest. A transporter's signature can make it before the collection arrives. */
 export interface LineRow extends Owned {
   manifestId: string;
+  /** Its manifest's. */
+  date: string;
   stopId: string;
   driverId: string;
   siteId: string;

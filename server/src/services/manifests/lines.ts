@@ -110,6 +110,7 @@ export async function addLine(
     id: newId(),
     orgId: tx.org.id,
     manifestId: draft.id,
+    date: draft.date,
     stopId: stop.id,
     driverId,
     siteId,

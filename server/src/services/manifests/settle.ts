@@ -10,7 +10,7 @@ import {
 import { bit, fromJson, toJson } from '../../db/tables/columns';
 import type { LineRow, ManifestRow } from '../../db/tables/records';
 import { nextCount } from '../../models/audit';
-import { findRows, saveChanges } from '../../models/rows';
+import { findRows, saveChanges, updateRows } from '../../models/rows';
 import { readersOf } from '../batches/settle';
 import { storeClosedPdf } from '../documents/pdf';
 import { distinct } from '../lists';
@@ -50,8 +50,9 @@ async function catchUp(tx: Tx, stored: ManifestRow): Promise<LoadedManifest & { 
 }
 
 /** The number is given here, in the issuing transaction, so that a failure leaves no gap. */
-async function issue(tx: Tx, { content, lines }: LoadedManifest): Promise<Partial<ManifestRow>> {
+async function issue(tx: Tx, { row, content, lines }: LoadedManifest): Promise<Partial<ManifestRow>> {
   const date = localDate(tx.now, tx.org.timeZone);
+  if (date !== row.date) await updateRows(tx.db, 'lines', { manifestId: row.id }, { date });
   const year = Number(date.slice(0, 4));
   const sequence = await nextCount(tx.db, tx.org.id, `manifest ${year}`);
   Object.assign(content, { number: manifestNumber(tx.org.manifestPrefix, year, sequence), issuedAt: tx.now });
