@@ -96,9 +96,9 @@ export const FORMATS = {
     read: shape(/^(?:\+?1)?([2-9]\d\d)(\d{3})(\d{4})$/, '$1-$2-$3'),
     message: 'Enter ten digits, such as 703-555-0123',
   },
-  // LABP is a lab pack, and PHRM waste pharmaceuticals.
+  // Lab packs and waste pharmaceuticals have codes of letters alone.
   federalWasteCodes: {
-    read: listOf(shape(/^(?:[DFKPU]\d{3}|LABP|PHRM)$/)),
+    read: listOf(shape(/^(?:[DFKPU]\d{3}|LABP|PHRM|PHARMS)$/)),
     message: 'Enter federal waste codes, such as D001, F003',
   },
   stateWasteCodes: {
