@@ -1,4 +1,4 @@
-import { findProfile } from '@waste/core';
+import { findProfile, type ManifestDetail } from '@waste/core';
 
 // A hazardous load under each profile, with every field filled as a person might type it.
 
@@ -160,7 +160,7 @@ const STROKES = [
   'M40 16C0 30 10 78 44 66S60 10 36 20M76 10C70 60 74 80 92 46C92 76 112 70 116 44C118 74 150 66 186 30',
 ];
 
-/** A closed manifest as the API would give it, for drawing with no server. `line` changes each line. */
+/** As much of a closed manifest as its PDF shows, for drawing with no server. `line` changes each line. */
 export function sampleManifest(
   profile: ProfileName,
   { lineCount = 1, line = (_i: number): object => ({}), ...changes } = {},
@@ -240,5 +240,5 @@ export function sampleManifest(
     contentHash: '9f2c41d07be6a3558c1f0e7ab94d62c3e8a15b70f4d9c2368e0b7a41d5c6f893',
     verifyUrl: 'https://waste.example/verify/0b6f1c52-7d0e-4a55-9a3c-5e1f2d8b7c64',
     ...changes,
-  };
+  } as unknown as ManifestDetail;
 }
