@@ -10,6 +10,9 @@ async function expectAsText(page: Page, where: string, ...texts: string[]) {
 }
 const tagged = (...tags: string[]) => tags.map(hostile);
 
+// These visit some twenty pages.
+test.slow();
+
 test('markup, formulas and quotes stay text on the website', async ({ server, openSite }) => {
   const { admin, operator, route, stop, closed, voided, load } = await createHostileCompany(server);
   async function visit(person, pages: Record<string, string[]>) {
