@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../vocabulary';
+import { LIMITS, ROUTE_STATUSES } from '../vocabulary';
 import { batch, batchDetail } from './batches';
 import * as c from './common';
 import { endpoint } from './endpoint';
@@ -16,6 +16,7 @@ export const load = z
   .object({
     id: z.string(),
     date: z.string(),
+    status: z.enum(ROUTE_STATUSES),
     plate: z.string(),
     capacityKg: z.string(),
     driverName: z.string(),

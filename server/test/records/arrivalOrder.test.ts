@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 import { createCompany } from '../support/company';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startServer } from '../support/server';
+import { expect, test } from 'vitest';
+import { verifiedServer } from './verifiedServer';
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.close());
+const server = await verifiedServer();
 
 test('any order of arrival of the same facts ends in the same statuses and the same lines', async () => {
   const co = await createCompany(server);

@@ -1,11 +1,9 @@
 import sharp from 'sharp';
 import { createCompany, photoForm, samplePhoto } from '../support/company';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startServer } from '../support/server';
+import { expect, test } from 'vitest';
+import { verifiedServer } from './verifiedServer';
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.close());
+const server = await verifiedServer();
 
 const KM_NORTH = 1 / 111.195;
 

@@ -1,10 +1,8 @@
 import { createCompany } from '../support/company';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startServer } from '../support/server';
+import { expect, test } from 'vitest';
+import { verifiedServer } from './verifiedServer';
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.close());
+const server = await verifiedServer();
 
 const conflictsOf = async (co) => (await co.admin.get('/conflicts?status=open')).items;
 const edit = async (co, route, changes) =>

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createCompany, photoForm, samplePhoto } from '../support/company';
-import { startServer } from '../support/server';
+import { verifiedServer } from './verifiedServer';
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.close());
+const server = await verifiedServer();
 
 test('a batch goes from request to closed manifest', async () => {
   const co = await createCompany(server);

@@ -1,11 +1,10 @@
 import { apiClient } from '../support/client';
 import { createCompany, PASSWORD, signedBy } from '../support/company';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { startServer } from '../support/server';
+import { verifiedServer } from './verifiedServer';
 
-let server;
-beforeAll(async () => void (server = await startServer()));
-afterAll(() => server.close());
+const server = await verifiedServer();
 
 test('Setup edits change no issued manifest', async () => {
   const co = await createCompany(server);
@@ -125,6 +124,14 @@ test('a received batch waits, and is then rejected or treated', async () => {
     manifestStatus: 'closed',
   });
   expect((await act('dispose', { treatment: 'landfill' })).status).toBe(409);
+});
+
+test('a second receipt never swallows a treatment that the first did not have', async () => {
+  const co = await createCompany(server);
+  const route = await co.plan([await co.request(), await co.request()]);
+  await co.receive(route, { treatment: undefined }, [route.stops[0]]);
+  await expect(co.receive(route)).rejects.toThrow(/409.*lines.0.batchId/);
+  expect((await co.batchOf(route.stops[1])).status).toBe('scheduled');
 });
 
 test('a truck that comes before its data is found by plate, and its manifest closes when the data comes', async () => {

@@ -21,6 +21,8 @@ export const records: Record<string, string> = {
   'This batch has no rejected waste to account for': 'Este lote não tem resíduo recusado pendente',
   'The net weight must be gross less tare': 'O peso líquido deve ser o bruto menos a tara',
   "The batches' weights must add up to the weighbridge figure": 'Os pesos dos lotes devem somar o peso da balança',
+  'This batch has already been received. Treat or reject it under Received':
+    'Este lote já foi recebido. Trate-o ou recuse-o em Recebidos',
   'This batch is listed twice': 'Este lote aparece duas vezes',
   'This batch is not on the load': 'Este lote não está na carga',
   'This has already been received, with the same weights': 'Isto já foi recebido, com os mesmos pesos',

@@ -17,6 +17,7 @@ export async function readLoad(db: Db, operator: Caller, routeId: string): Promi
   if (!lead?.vehicleId || !lead.driverId) return undefined;
 
   const { plate, capacityKg } = await getRow(db, 'vehicles', lead.vehicleId);
+  const { date, status } = await getRow(db, 'routes', routeId);
   const stored = byId(rows);
   const manifests = byId(await findRows(db, 'manifests', { id: distinct(rows.map((batch) => batch.manifestId)) }));
   const wasteTypes = byId(await findRows(db, 'wasteTypes', { id: distinct(rows.map((batch) => batch.wasteTypeId)) }));
@@ -32,7 +33,8 @@ export async function readLoad(db: Db, operator: Caller, routeId: string): Promi
   });
   return {
     id: routeId,
-    date: (await getRow(db, 'routes', routeId)).date,
+    date,
+    status,
     plate,
     capacityKg,
     driverName: (await getRow(db, 'users', lead.driverId)).name,

@@ -2,7 +2,7 @@ import { compareQuantities, rulesFor, subtract, total, type Carriage, type Recei
 import { v7 as newId } from 'uuid';
 import type { Call, Reply } from '../../context';
 import type { BatchRow, StopRow } from '../../db/tables/records';
-import { found, invalid, notFound, wrongState } from '../../errors';
+import { ApiError, found, invalid, notFound, wrongState } from '../../errors';
 import { findRows, saveChanges, updateRows } from '../../models/rows';
 import { claimBatch } from '../batches/claim';
 import { timeFlags, type NewEvent } from '../batches/events';
@@ -89,9 +89,17 @@ async function findArrivals(
   return { arrivals, plannedAt: found(versions[0]).createdAt };
 }
 
-/** The same figure again is the same receipt, entered twice. Only a different one is kept, as a conflict. */
-const isRepeat = ({ batch, line }: Arrival) =>
-  batch.qtyReceived === line.qtyReceived && batch.unitReceived === line.unit;
+/** The same figure again is the same receipt, entered twice. A different one is kept, as a conflict. */
+function isRepeat({ batch, line, prefix }: Arrival): boolean {
+  if (batch.qtyReceived !== line.qtyReceived || batch.unitReceived !== line.unit) return false;
+  const rejected = line.rejectReason ? (line.qtyRejected ?? line.qtyReceived) : '0';
+  const saysMore =
+    (line.treatment && line.treatment !== batch.treatment && batch.status !== 'rejected') ||
+    (rejected !== '0' && rejected !== batch.qtyRejected);
+  if (!saysMore) return true;
+  const message = 'This batch has already been received. Treat or reject it under Received';
+  throw new ApiError(409, 'already_received', message, { fields: { [`${prefix}batchId`]: message } });
+}
 
 export const receiveLoad = (call: Call<'receiveLoad'>): Reply<'receiveLoad'> =>
   write(call, async (tx) => {
