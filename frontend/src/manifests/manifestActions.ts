@@ -1,6 +1,4 @@
 import {
-  CORRECTABLE_FIELDS,
-  correctingRole,
   documentKind,
   fieldErrors,
   fieldsOf,
@@ -129,15 +127,13 @@ function newValueInput(field: CorrectableField, line: ManifestLine, setting: Man
 }
 
 export function correctAction(line: ManifestLine, setting: ManifestSetting): Action | undefined {
-  const { manifest, rules, me, t } = setting;
-  const fields = CORRECTABLE_FIELDS.filter(
+  const { manifest, rules, t } = setting;
+  const fields = manifest.canCorrect.filter(
     (field) =>
-      (me.role === 'admin' || me.role === correctingRole(field)) &&
-      (field !== 'treatmentCode' || rules.treatmentCodes.length > 0) &&
-      (unitOf(field, line) || line.treatment),
+      (field !== 'treatmentCode' || rules.treatmentCodes.length > 0) && (unitOf(field, line) || line.treatment),
   );
   const [first] = fields;
-  if (manifest.status !== 'closed' || !first) return undefined;
+  if (!first) return undefined;
   const options = fields.map((value) => ({ value, label: t(CORRECTABLE_LABELS[value]) }));
   return defineAction({
     endpoint: 'raiseCorrection',

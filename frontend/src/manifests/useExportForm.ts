@@ -1,9 +1,9 @@
 import { exportQuestions, type ExportFormat, type ManifestDetail } from '@waste/core';
 import { useState } from 'react';
 import { useForm, type FieldValues } from 'react-hook-form';
-import { isFailure, showFieldErrors, useHttp, type Failure } from '../api';
+import { isFailure, showFieldErrors, useHttp } from '../api';
 import type { DialogForm } from './action';
-import { ruleInput, useWording, type Wording } from './fields';
+import { ruleInput, useWording } from './fields';
 import { manifestFileName } from './manifestList';
 
 export interface TextFile {
@@ -16,13 +16,6 @@ export const EXPORT_LABELS: Record<ExportFormat, string> = {
   'epa-emanifest': 'EPA e-Manifest JSON',
   'defra-receipt': 'Defra receipt JSON',
 };
-
-function refusalWords(failure: Failure, { t, format }: Wording): string {
-  const missing = failure.missingFields?.map(({ label, ownerName }) => `${t(label)} (${ownerName})`) ?? [];
-  return missing.length > 0
-    ? t('The export needs: {{fields}}', { fields: missing.join('; ') })
-    : format.failure(failure);
-}
 
 /** Asks what the regulator's file needs beyond the manifest, then hands the file to `save`. */
 export function useExportForm(
@@ -59,7 +52,7 @@ export function useExportForm(
     } catch (error) {
       if (!isFailure(error)) return setSaid({ problem: t('The file could not be saved on this device') });
       const besideInputs = showFieldErrors(form, error) && !error.missingFields?.length;
-      return setSaid({ problem: besideInputs ? undefined : refusalWords(error, wording) });
+      return setSaid({ problem: besideInputs ? undefined : wording.format.failure(error) });
     }
     if (roundedLines === '') return onDone();
     const notice = t('Exported. The regulator takes whole numbers, so amounts were rounded on line {{lines}}.', {

@@ -53,7 +53,6 @@ export const manifests: Record<string, string> = {
 
   // Receiving
   'Collected quantity': 'Quantidade coletada',
-  'Received quantity': 'Quantidade recebida',
   'Rejected quantity': 'Quantidade recusada',
   Treatment: 'Tratamento',
   'Treatment code': 'Código do tratamento',
@@ -220,7 +219,6 @@ export const manifests: Record<string, string> = {
   Parties: 'Partes',
   'EPA e-Manifest JSON': 'JSON do e-Manifest da EPA',
   'Defra receipt JSON': 'JSON de recebimento da Defra',
-  'The export needs: {{fields}}': 'A exportação precisa de: {{fields}}',
   'Exported. The regulator takes whole numbers, so amounts were rounded on line {{lines}}.':
     'Exportado. O órgão só aceita números inteiros, por isso as quantidades foram arredondadas na linha {{lines}}.',
   'This makes a file for you to submit. Nothing is sent to the regulator.':
