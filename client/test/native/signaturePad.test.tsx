@@ -53,6 +53,7 @@ test('F7: strokes survive two rotations, and a cleared pad is refused', () => {
   expect(refusal()).toBeUndefined();
   expect(injected.at(-1)).toMatch(/^getData\(/);
 
+  drawOnPad(LABEL, [[[70, 70]]]);
   fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
   expect(injected.at(-1)).toMatch(/^clearSignature\(/);
   expect(refusal()).toBe('Sign in the box');
