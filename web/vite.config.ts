@@ -26,11 +26,13 @@ export default defineConfig({
   plugins: [react(), asData('frontend/src/api/calls.ts')],
   define: { 'import.meta.env.VITE_APP_VERSION': JSON.stringify(product.version) },
   server: { proxy: { '/api': server, '/app/': server } },
-  // Nothing is inlined as a data: address, which the content security policy would have to allow.
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
+    // Nothing is inlined as a data: address, which the content security policy would have to allow.
     assetsInlineLimit: 0,
+    // What every page needs goes in one file, which compresses better than many. bench/site.ts holds it to its budget.
+    chunkSizeWarningLimit: 750,
     rolldownOptions: { output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } } },
   },
 });
