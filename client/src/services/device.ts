@@ -8,6 +8,7 @@ export interface Reading extends Omit<Fix, 'ageMs'> {
 }
 
 export interface LocationService {
+  /** With `ask`, it shows the system's prompt if it still can. */
   isAllowed(ask: boolean): Promise<boolean>;
   /** It may never settle. */
   read(): Promise<Reading>;

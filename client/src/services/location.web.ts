@@ -2,11 +2,8 @@ import { FIX_WAIT_MS } from '@waste/core';
 import type { LocationService } from './device';
 
 export const location: LocationService = {
-  /** The browser asks by itself, at the first reading. */
-  async isAllowed(ask) {
-    const { state } = await navigator.permissions.query({ name: 'geolocation' });
-    return ask ? state !== 'denied' : state === 'granted';
-  },
+  /** The browser asks by itself at the first reading, so a question that is still open counts as a yes. */
+  isAllowed: async () => (await navigator.permissions.query({ name: 'geolocation' })).state !== 'denied',
 
   read: () =>
     new Promise((resolve, reject) =>

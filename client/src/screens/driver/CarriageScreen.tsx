@@ -1,4 +1,4 @@
-import { choicesIn, fieldsOf, fieldValue, type FieldHolder, type FieldOwner } from '@waste/core';
+import type { FieldHolder, FieldOwner } from '@waste/core';
 import { useFormat, useSession } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { DeliveryTag } from './parts/DeliveryTag';
 import { RouteGone } from './parts/RouteGone';
 import { SignedBy } from './parts/SignedBy';
 import { useDay, useWorkRoute } from './parts/useDay';
-import { amountOf, wasteOf } from './parts/words';
+import { amountOf, filledFields, wasteOf } from './parts/words';
 
 /** These are drawn as a card's heading or first lines. */
 const SHOWN_ABOVE = ['name', 'legalName', 'address', 'code', 'plate'];
@@ -20,14 +20,9 @@ const SHOWN_ABOVE = ['name', 'legalName', 'address', 'code', 'plate'];
 /** The profile's filled fields of one record. */
 function RegulatedFacts({ owner, record }: { owner: FieldOwner; record: FieldHolder }) {
   const { t } = useTranslation();
-  return fieldsOf(useDay().rules, owner).map(({ key, label, input, options }) => {
-    const value = fieldValue(record, key);
-    if (value === '' || SHOWN_ABOVE.includes(key)) return null;
-    const named = (choice: string) => t(options?.find((option) => option.value === choice)?.label ?? choice);
-    const flag = value === 'yes' ? t('Yes') : t('No');
-    const words = input === 'flag' ? flag : options ? choicesIn(value).map(named).join(', ') : value;
-    return <Fact key={key} label={t(label)} value={words} />;
-  });
+  return filledFields(useDay().rules, owner, record, t)
+    .filter(({ key }) => !SHOWN_ABOVE.includes(key))
+    .map(({ key, label, value }) => <Fact key={key} label={label} value={value} />);
 }
 
 function Line({ stop }: { stop: WorkStop }) {

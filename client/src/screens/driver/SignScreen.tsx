@@ -8,12 +8,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { signCommand } from '../../services/today/commands';
 import { stopsToSign } from '../../services/today/progress';
 import { useOffline } from '../../store/offlineHooks';
-import { declarationFor } from './parts/declarations';
 import { OfficeGaps } from './parts/OfficeGaps';
 import { RouteGone } from './parts/RouteGone';
 import { useDay, useWorkRoute } from './parts/useDay';
 import { useSave } from './parts/useSave';
-import { amountOf, wasteOf } from './parts/words';
+import { amountOf, declarationFor, wasteOf } from './parts/words';
 
 /** The driver's own signature, as transporter. */
 export function SignScreen({ route: { params }, navigation }: ScreenProps<'SignLoad'>) {
@@ -44,7 +43,7 @@ export function SignScreen({ route: { params }, navigation }: ScreenProps<'SignL
     <>
       <FailureNotice failure={failure} />
       {!isSigned && (
-        <Text variant="caption" center>
+        <Text variant="second" center>
           {t('Still needed: {{list}}', { list: t('Your signature') })}
         </Text>
       )}

@@ -55,7 +55,7 @@ export function linesOf({ route, draft }: Pick<Visit, 'route' | 'draft'>): Visit
 export const driverFields = (rules: Profile): FieldRule[] =>
   fieldsOf(rules, 'line').filter((field) => field.enteredBy === 'driver');
 
-const isNeeded = (field: FieldRule, { stop, line }: VisitLine): boolean =>
+export const isNeeded = (field: FieldRule, { stop, line }: VisitLine): boolean =>
   isRequired(field, { stage: 'issue', hazardous: stop.hazardous }, line);
 
 export function lineFieldErrors(rules: Profile, line: DraftLine): Record<string, string> {

@@ -29,7 +29,6 @@ export function nextStep(route: WorkRoute, rules: Profile): NextStep {
 /** The route being driven, else the next one. */
 export function currentRoute(routes: WorkRoute[]): WorkRoute | undefined {
   const underWay = routes.filter((route) => route.status === 'in_progress');
-  return (
-    underWay.find((route) => !route.departedAt) ?? underWay[0] ?? routes.find((route) => route.status === 'planned')
-  );
+  const unfinished = underWay.find((route) => !route.departedAt) ?? underWay.find((route) => !route.withdrawn);
+  return unfinished ?? routes.find((route) => route.status === 'planned');
 }

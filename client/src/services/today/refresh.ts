@@ -5,12 +5,15 @@ import type { OutboxItem } from '../outbox/item';
 import type { Ports } from '../outbox/ports';
 import type { Queue } from '../outbox/queue';
 import { NOT_STORED, type OfflineStore } from '../outbox/store';
-import { mergeToday, toRoutes, toRows, type CacheRow, type HeldWork } from './cache';
+import { mergeToday, toRoutes, toRows, type CachedRoute, type CacheRow, type HeldWork } from './cache';
 
 export const PAST_ROUTES = { status: 'completed,cancelled' };
 
-function heldWork(items: OutboxItem[], drafts: Draft[]): HeldWork {
-  const begun = drafts.filter((draft) => !isBlank(draft));
+function heldWork(items: OutboxItem[], drafts: Draft[], routes: CachedRoute[]): HeldWork {
+  const pending = new Set(
+    routes.flatMap(({ stops }) => stops.flatMap((stop) => (stop.status === 'pending' ? stop.id : []))),
+  );
+  const begun = drafts.filter((draft) => !isBlank(draft) && draft.lines.some((line) => pending.has(line.stopId)));
   return {
     routeIds: new Set([...items, ...begun].map((work) => work.routeId)),
     stopIds: new Set([
@@ -56,7 +59,7 @@ export function createRefresher(store: OfflineStore, queue: Queue, { http, clock
       const others = store.outbox.rows().filter((item) => !includedIds.has(item.id));
       const cached = toRoutes(store.cache.rows());
       historyIsStale ||= cached.some((old) => !today.routes.some(({ id }) => id === old.id));
-      const routes = mergeToday(cached, today, heldWork(others, store.drafts.rows()));
+      const routes = mergeToday(cached, today, heldWork(others, store.drafts.rows(), cached));
       const fetchedAt = new Date(clock.now()).toISOString();
       const day: CacheRow = { id: 'day', kind: 'day', organization: today.organization, fetchedAt };
       replace((row) => row.kind !== 'history', [day, ...routes.flatMap(toRows)]);

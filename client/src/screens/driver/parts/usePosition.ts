@@ -1,5 +1,5 @@
 import { FIX_WAIT_MS, type Fix } from '@waste/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIsInFront } from '../../../hooks/useIsInFront';
 import { toPosition, type Position } from '../../../services/collection/position';
 import type { Reading } from '../../../services/device';
@@ -18,7 +18,7 @@ function within<T>(ms: number, work: Promise<T>): Promise<T | null> {
   });
 }
 
-/** For a record that is worth a position, but not a wait or a prompt. */
+/** For a record that is worth a position, but not a wait. */
 export async function briefPosition(): Promise<Position> {
   const reading = location.isAllowed(false).then((allowed) => (allowed ? location.read() : null));
   const found = await within(BRIEF_WAIT_MS, reading);
@@ -34,35 +34,36 @@ export interface Whereabouts {
 /** Follows the phone's position while the screen shows. Coming back from the system's settings checks again. */
 export function usePosition(isShowing: boolean): Whereabouts {
   const isInFront = useIsInFront();
-  const [mayAsk, setMayAsk] = useState(true);
+  const hasAsked = useRef(false);
   const [state, setState] = useState<Whereabouts>({ fix: undefined, isDenied: false });
-  const [last] = useState<{ reading: Reading | null }>({ reading: null });
+  const last = useRef<Reading | null>(null);
 
   useEffect(() => {
     if (!isShowing || !isInFront) return;
     let following = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const show = (isDenied: boolean) => setState({ isDenied, fix: last.reading && aged(last.reading) });
+    const show = (isDenied: boolean) => setState({ isDenied, fix: last.current && aged(last.current) });
 
     async function follow(): Promise<void> {
-      const allowed = await location.isAllowed(mayAsk).catch(() => false);
       // Android leaves the app for its prompt, so asking at each return would never end.
-      if (!allowed) setMayAsk(false);
+      const ask = !hasAsked.current;
+      hasAsked.current = true;
+      const allowed = await location.isAllowed(ask).catch(() => false);
       const reading = allowed ? await within(FIX_WAIT_MS, location.read()) : null;
       if (!following) return;
-      last.reading = allowed ? (reading ?? last.reading) : null;
+      last.current = allowed ? (reading ?? last.current) : null;
       show(!allowed);
       timer = setTimeout(follow, READ_EVERY_MS);
     }
 
     // After time in a pocket, the last fix may have grown too old.
-    if (last.reading) show(false);
+    if (last.current) show(false);
     void follow();
     return () => {
       following = false;
       clearTimeout(timer);
     };
-  }, [isShowing, isInFront, mayAsk, last]);
+  }, [isShowing, isInFront]);
 
   return state;
 }

@@ -1,5 +1,17 @@
-import { GEOFENCE_M, type Stop } from '@waste/core';
+import {
+  choicesIn,
+  documentKind,
+  fieldsOf,
+  fieldValue,
+  GEOFENCE_M,
+  type FieldHolder,
+  type FieldOwner,
+  type Profile,
+  type SignerRole,
+  type Stop,
+} from '@waste/core';
 import type { Format } from '@waste/frontend';
+import type { TFunction } from 'i18next';
 import type { WorkStop } from '../../../services/today/overlay';
 
 export const wasteOf = ({ wasteCode, wasteName }: Stop): string => `${wasteCode} ${wasteName}`.trim();
@@ -12,4 +24,27 @@ export function amountOf({ collection, estQty, unit }: Stop & Partial<Pick<WorkS
 /** Exact metres near the geofence, where they decide something. */
 export function distanceWords(metres: number, format: Format): string {
   return metres < GEOFENCE_M * 3 ? `${format.number(metres)} m` : `${format.number((metres / 1000).toFixed(1))} km`;
+}
+
+/** What a party declares by signing for these stops, which may travel under two kinds of document. */
+export function declarationFor(
+  role: SignerRole,
+  rules: Profile,
+  stops: { hazardous: boolean }[],
+  t: TFunction,
+): string {
+  const declarations = stops.map(({ hazardous }) => t(documentKind(rules, hazardous).declarations[role]));
+  return [...new Set(declarations)].join('\n\n');
+}
+
+/** The profile's fields that a record has filled, as a person reads them. */
+export function filledFields(rules: Profile, owner: FieldOwner, record: FieldHolder, t: TFunction) {
+  return fieldsOf(rules, owner).flatMap(({ key, label, input, options }) => {
+    const value = fieldValue(record, key);
+    if (value === '') return [];
+    const named = (choice: string) => t(options?.find((option) => option.value === choice)?.label ?? choice);
+    const flag = value === 'yes' ? t('Yes') : t('No');
+    const words = input === 'flag' ? flag : options ? choicesIn(value).map(named).join(', ') : value;
+    return { key, label: t(label), value: words };
+  });
 }

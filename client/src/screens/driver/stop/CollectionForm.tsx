@@ -33,7 +33,7 @@ function ConfirmBar({ form: { lacks, lines, camera, confirm, isSaving, failure }
     <>
       <FailureNotice failure={failure} />
       {lacks.length > 0 && (
-        <Text variant="caption" center numberOfLines={2}>
+        <Text variant="second" center numberOfLines={2}>
           {t('Still needed: {{list}}', { list: lacks.map(named).join(', ') })}
         </Text>
       )}
@@ -70,7 +70,9 @@ export function CollectionForm({ route, stop, header }: Props) {
   return (
     <Screen {...header} scrollEnabled={!isDrawing} footer={<ConfirmBar form={form} />}>
       <Progress lacks={form.lacks} />
-      <SiteCard stop={stop} />
+      <SiteCard stop={stop}>
+        <Button small kind="neutral" icon="x-circle" label={t('Not collected')} onPress={() => setIsSkipping(true)} />
+      </SiteCard>
       <PositionCheck form={form} />
       <OfficeGaps route={route} stops={form.lines.map((entry) => entry.stop)} />
       <OtherStops form={form} />
@@ -78,7 +80,6 @@ export function CollectionForm({ route, stop, header }: Props) {
         <LineEntry key={entry.stop.id} form={form} entry={entry} />
       ))}
       <Signatures form={form} onDrawingChange={setIsDrawing} />
-      <Button kind="danger" icon="x-circle" label={t('Not collected')} onPress={() => setIsSkipping(true)} />
       {isSkipping && <SkipDialog form={form} onClose={() => setIsSkipping(false)} />}
     </Screen>
   );

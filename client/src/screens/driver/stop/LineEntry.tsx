@@ -6,6 +6,7 @@ import { Button, Card, Notice, QuantityInput, Row, RuleInput, Segmented, Tag, Te
 import { withLineChange, type DraftLine } from '../../../services/collection/draft';
 import {
   driverFields,
+  isNeeded,
   isQueried,
   lineFieldErrors,
   quantityOf,
@@ -66,6 +67,7 @@ export function LineEntry({ form, entry }: { form: VisitForm; entry: VisitLine }
           <RuleInput
             key={rule.key}
             rule={rule}
+            hint={isNeeded(rule, entry) ? undefined : t('Optional')}
             value={line.fields[rule.key] ?? ''}
             error={errors[rule.key]}
             onChange={(value) => set({ fields: { ...line.fields, [rule.key]: value } })}

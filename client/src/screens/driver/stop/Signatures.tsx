@@ -6,8 +6,7 @@ import { SignaturePad } from '../../../components/SignaturePad';
 import { carrierFirst, nameError, quantityOf, type VisitLine } from '../../../services/collection/visit';
 import { carriedStops } from '../../../services/today/progress';
 import { useOffline } from '../../../store/offlineHooks';
-import { declarationFor } from '../parts/declarations';
-import { wasteOf } from '../parts/words';
+import { declarationFor, filledFields, wasteOf } from '../parts/words';
 import type { VisitForm } from './useVisit';
 
 /** Said before anyone signs, while the load can still be left behind. */
@@ -35,7 +34,9 @@ export function Signatures({
 
   function cover({ stop, line }: VisitLine) {
     const qty = quantityOf(line);
-    return `${wasteOf(stop)} · ${qty ? format.quantity(qty, line.unit) : t('no quantity yet')}`;
+    const amount = qty ? format.quantity(qty, line.unit) : t('no quantity yet');
+    const containers = filledFields(rules, 'line', line, t).map(({ label, value }) => `${label}: ${value}`);
+    return [wasteOf(stop), amount, ...containers].join(' · ');
   }
 
   function pad(role: 'generator' | 'transporter', covered: VisitLine[]) {

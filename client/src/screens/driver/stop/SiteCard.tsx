@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconLine, Row, Text } from '../../../components';
 import type { WorkStop } from '../../../services/today/overlay';
 import { callNumber, openDirections } from '../parts/links';
 
-export function SiteCard({ stop }: { stop: WorkStop }) {
+export function SiteCard({ stop, children }: { stop: WorkStop; children?: ReactNode }) {
   const { t } = useTranslation();
   const { contactName, contactPhone, openingHours, accessNotes } = stop.site;
   const lines = [
@@ -44,6 +45,7 @@ export function SiteCard({ stop }: { stop: WorkStop }) {
           style={styles.half}
         />
       </Row>
+      {children}
     </Card>
   );
 }

@@ -45,7 +45,10 @@ export function TodayScreen() {
 
   const route = routes.find(({ id }) => id === chosenId) ?? currentRoute(routes) ?? routes[0];
   const stops = route?.stops ?? [];
-  const nextId = route?.status === 'in_progress' ? pendingStops(route)[0]?.id : undefined;
+  const pending = route ? pendingStops(route) : [];
+  // What is still to do stays at the top, however long the route.
+  const listed = [...pending, ...stops.filter((stop) => stop.status !== 'pending')];
+  const nextId = route?.status === 'in_progress' ? pending[0]?.id : undefined;
   const dayName = (day: string) => (day === date ? t('Today') : format.date(day));
   const refetch = () => {
     void sendNow();
@@ -76,7 +79,7 @@ export function TodayScreen() {
       footer={route && <RouteAction route={route} />}
     >
       <PagedList
-        list={{ items: fetchedAt || route ? stops : undefined, failure, refetch }}
+        list={{ items: fetchedAt || route ? listed : undefined, failure, refetch }}
         header={header}
         empty={{
           icon: 'truck',
