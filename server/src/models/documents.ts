@@ -8,8 +8,8 @@ const PHOTOS_SAMPLED = 8;
 /** How many manifests and photos a period holds, with the keys of a few of those photos. */
 export async function measurePeriod(db: Db, caller: Caller, { from, to }: { from: string; to: string }) {
   const manifests = matching(db.selectFrom('manifests'), 'manifests', scopeOf(caller))
-    .where('date', '>=', from)
-    .where('date', '<=', to);
+    .where('manifests.date', '>=', from)
+    .where('manifests.date', '<=', to);
   const photos = manifests
     .innerJoin('lines', 'lines.manifestId', 'manifests.id')
     .innerJoin('photos', 'photos.batchId', 'lines.batchId');

@@ -51,6 +51,7 @@ export async function* registerCsv(context: Context, caller: Caller, filters: Ma
   yield stringify([columns.map(([heading]) => heading)], { ...CSV, bom: true });
   for await (const rows of manifestGroups(context, organization, caller, filters)) {
     const entries = await entriesOf(context.db, organization, rows);
+    if (entries.length === 0) continue;
     yield stringify(
       entries.map((entry) => columns.map(([, value]) => value(entry))),
       CSV,
