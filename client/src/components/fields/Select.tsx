@@ -1,19 +1,14 @@
 import { useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, makeStyles, PRESSED, RADIUS, TOUCH, useColors } from '../../styles/theme';
-import { Icon } from '../Icon';
-import type { Choice } from '../Segmented';
-import { Empty, Loading } from '../states';
-import { Text } from '../Text';
+import { makeStyles, PRESSED, RADIUS, TOUCH, useColors } from '../../styles/theme';
 import { FieldFrame, useBinding, useFieldStyles, type Bound, type FrameProps } from './FieldFrame';
+import { Arrow, CloseMark, NoOptions, OptionRow, SelectContext, type SelectOption } from './SelectParts';
 
-export interface SelectOption extends Choice {
-  detail?: string;
-}
+export type { SelectOption };
 
 export interface SelectProps extends FrameProps {
   options: readonly SelectOption[];
@@ -63,86 +58,68 @@ export function Select({
   const chosenLabel = items.find((item) => item.value === value)?.label ?? (value ? remote?.chosenLabel : undefined);
   const shown = chosenLabel ?? placeholder ?? t('Choose');
 
-  function drawOption(option: SelectOption) {
-    const chosen = option.value === value;
-    const choose = () => {
-      setOpen(false);
-      onChange(option.value);
-    };
-    return (
-      <Pressable
-        role="radio"
-        aria-checked={chosen}
-        onPress={choose}
-        style={({ pressed }) => [styles.option, pressed && PRESSED]}
-      >
-        <View style={styles.optionWords}>
-          <Text variant="strong" style={!chosen && styles.otherLabel}>
-            {option.label}
-          </Text>
-          {!!option.detail && <Text variant="caption">{option.detail}</Text>}
-        </View>
-        {chosen && <Icon name="check" size={20} color={colors.action} />}
-      </Pressable>
-    );
+  function choose(chosen: string) {
+    setOpen(false);
+    onChange(chosen);
   }
 
   return (
     <FieldFrame {...frame}>
-      <DropDownPicker
-        listMode="MODAL"
-        dropDownDirection="BOTTOM"
-        open={open}
-        setOpen={setOpen}
-        onOpen={() => {
-          Keyboard.dismiss();
-          remote?.onSearch('');
-        }}
-        items={items}
-        // The picker keeps its own copy of a chosen label, which goes stale. So it is given the label, not the value.
-        value={null}
-        setValue={() => undefined}
-        placeholder={shown}
-        placeholderStyle={[field.value, small && styles.smallText, !chosenLabel && field.placeholder]}
-        labelProps={{ numberOfLines: small ? 1 : 2 }}
-        disabled={disabled}
-        props={{ role: 'button', 'aria-label': `${frame.label}: ${shown}`, activeOpacity: PRESSED.opacity }}
-        style={[field.box, styles.box, small && styles.small, !!frame.error && field.wrong, disabled && field.locked]}
-        ArrowDownIconComponent={() => <Icon name="chevron-down" />}
-        ArrowUpIconComponent={() => <Icon name="chevron-down" />}
-        modalTitle={frame.label}
-        modalTitleStyle={styles.title}
-        modalAnimationType={Platform.OS === 'web' ? 'none' : 'slide'}
-        modalProps={{ 'aria-label': frame.label, supportedOrientations: ['portrait', 'landscape'] }}
-        // The picker's own safe area covers only iOS.
-        modalContentContainerStyle={[
-          styles.sheet,
-          Platform.OS === 'android' && { paddingTop: top, paddingBottom: bottom },
-        ]}
-        CloseIconComponent={() => (
-          <View accessible role="button" aria-label={t('Close')} style={styles.close}>
-            <Icon name="x" size={22} color={colors.text} />
-          </View>
-        )}
-        closeIconContainerStyle={styles.closeFrame}
-        searchable={!!remote || options.length >= SEARCH_FROM}
-        disableLocalSearch={!!remote}
-        onChangeSearchText={remote?.onSearch}
-        searchPlaceholder={`${t('Search')} · ${frame.label}`}
-        searchPlaceholderTextColor={colors.secondText}
-        searchTextInputProps={{ 'aria-label': t('Search'), autoCorrect: false, maxLength: 100 }}
-        searchContainerStyle={styles.head}
-        searchTextInputStyle={styles.search}
-        renderListItem={({ item }) => drawOption(item as SelectOption)}
-        ListEmptyComponent={() =>
-          remote?.loading ? <Loading /> : <Empty icon="search" title={remote?.problem ?? t('Nothing found')} />
-        }
-        flatListProps={{
-          onEndReached: remote?.onEndReached,
-          keyboardShouldPersistTaps: 'handled',
-          keyboardDismissMode: 'on-drag',
-        }}
-      />
+      <SelectContext value={{ value, choose, loading: remote?.loading, problem: remote?.problem }}>
+        <DropDownPicker
+          listMode="MODAL"
+          dropDownDirection="BOTTOM"
+          open={open}
+          setOpen={setOpen}
+          onOpen={() => {
+            Keyboard.dismiss();
+            remote?.onSearch('');
+          }}
+          items={items}
+          // The picker keeps its own copy of a chosen label, which goes stale. So it is given the label, not the value.
+          value={null}
+          setValue={() => undefined}
+          placeholder={shown}
+          placeholderStyle={[field.value, small && styles.smallText, !chosenLabel && field.placeholder]}
+          labelProps={{ numberOfLines: small ? 1 : 2 }}
+          disabled={disabled}
+          // On a phone, the picker's TouchableOpacity passes on `accessibilityRole` but not `role`.
+          props={{
+            accessibilityRole: 'button',
+            'aria-label': `${frame.label}: ${shown}`,
+            activeOpacity: PRESSED.opacity,
+          }}
+          style={[field.box, styles.box, small && styles.small, !!frame.error && field.wrong, disabled && field.locked]}
+          ArrowDownIconComponent={Arrow}
+          ArrowUpIconComponent={Arrow}
+          modalTitle={frame.label}
+          modalTitleStyle={styles.title}
+          modalAnimationType={Platform.OS === 'web' ? 'none' : 'slide'}
+          modalProps={{ 'aria-label': frame.label, supportedOrientations: ['portrait', 'landscape'] }}
+          // The picker's own safe area covers only iOS.
+          modalContentContainerStyle={[
+            styles.sheet,
+            Platform.OS === 'android' && { paddingTop: top, paddingBottom: bottom },
+          ]}
+          CloseIconComponent={CloseMark}
+          closeIconContainerStyle={styles.closeFrame}
+          searchable={!!remote || options.length >= SEARCH_FROM}
+          disableLocalSearch={!!remote}
+          onChangeSearchText={remote?.onSearch}
+          searchPlaceholder={`${t('Search')} · ${frame.label}`}
+          searchPlaceholderTextColor={colors.secondText}
+          searchTextInputProps={{ 'aria-label': t('Search'), autoCorrect: false, maxLength: 100 }}
+          searchContainerStyle={styles.head}
+          searchTextInputStyle={styles.search}
+          renderListItem={OptionRow}
+          ListEmptyComponent={NoOptions}
+          flatListProps={{
+            onEndReached: remote?.onEndReached,
+            keyboardShouldPersistTaps: 'handled',
+            keyboardDismissMode: 'on-drag',
+          }}
+        />
+      </SelectContext>
     </FieldFrame>
   );
 }
@@ -171,17 +148,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   closeFrame: { marginLeft: 4 },
-  close: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
-  option: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  optionWords: { flex: 1 },
-  otherLabel: { fontWeight: '500' },
 }));

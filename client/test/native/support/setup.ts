@@ -5,6 +5,11 @@ import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { resetPhone } from './phone';
 
+// React Navigation's stack and the dropdown picker use these two, and React Native says so in every test file.
+const warn = console.warn;
+console.warn = (...args) =>
+  void (/^(InteractionManager|SafeAreaView) has been deprecated/.test(args[0]) || warn(...args));
+
 configure({ asyncUtilTimeout: 30_000 });
 // The app hears a real server, whose replies come when they will and not inside `act`.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
@@ -28,7 +33,7 @@ jest.mock('expo-linking', () => require('./phone').linking);
 jest.mock('expo-sharing', () => require('./phone').sharing);
 jest.mock('expo/fetch', () => ({ fetch: require('./phone').streamingFetch }));
 jest.mock('@expo/vector-icons/Feather', () => 'Feather');
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-webview', () => require('./webView'));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
