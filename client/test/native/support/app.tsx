@@ -14,7 +14,8 @@ export function withServer() {
   return server;
 }
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+/** Does not wait for what the press starts, which may be a dialog that needs the next press. */
+export const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const openTab = (name) => press(name, 'tab');
 
