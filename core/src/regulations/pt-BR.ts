@@ -212,7 +212,7 @@ export const REGULATIONS_PT_BR: Record<string, string> = {
   'A companion record to the MTR, in Portuguese, with CNPJ checks and waste classes.':
     'Um registro complementar ao MTR, em português, com verificação de CNPJ e classes de resíduo.',
   'CNPJ or CPF': 'CNPJ ou CPF',
-  'Unit number in the MTR system': 'Código da unidade no sistema MTR',
+  'Unit number in the MTR system': 'Unidade no sistema MTR',
   "Only if it differs from the generator's": 'Só se for diferente do gerador',
   'IBAMA waste code': 'Código IBAMA do resíduo',
   'Waste class': 'Classe do resíduo',

@@ -48,11 +48,11 @@ export function printParties(printing: Printing): void {
   if (!onlySite) printCards(printing, sites.map(siteCard));
 }
 
-const CARDS_PER_ROW = 3;
-
 export function printCards({ sheet, heading }: Printing, cards: Content[], title?: string): void {
-  for (let i = 0; i < cards.length; i += CARDS_PER_ROW) {
-    const cells = Array.from({ length: CARDS_PER_ROW }, (_, column) => ({ content: cards[i + column] ?? [] }));
+  // A fourth card squeezes in beside the others; it would look lost on a row of its own.
+  const perRow = cards.length === 4 ? 4 : 3;
+  for (let i = 0; i < cards.length; i += perRow) {
+    const cells = Array.from({ length: perRow }, (_, column) => ({ content: cards[i + column] ?? [] }));
     sheet.add(...(title && i === 0 ? [heading(title)] : []), sheet.row(cells, CARD));
   }
 }

@@ -59,14 +59,26 @@ function awaitedCard(printing: Printing, role: SignerRole): Content {
   ];
 }
 
+/** One signature given for several stops is stored for each of them, and printed once. */
+function merged({ manifest, time }: Printing): ManifestDetail['signatures'] {
+  const byLook = new Map<string, ManifestDetail['signatures'][number]>();
+  for (const signature of manifest.signatures) {
+    const { role, signerName, svgPath, signedAt, declaration, batchIds } = signature;
+    const look = JSON.stringify([role, signerName, svgPath, time(signedAt), declaration]);
+    byLook.set(look, { ...signature, batchIds: [...(byLook.get(look)?.batchIds ?? []), ...batchIds] });
+  }
+  return [...byLook.values()];
+}
+
 export function printSignatures(printing: Printing): void {
   const { manifest, kind, t } = printing;
   const order: SignerRole[] =
     kind.firstSigner === 'generator'
       ? ['generator', 'transporter', 'receiver']
       : ['transporter', 'generator', 'receiver'];
+  const signatures = merged(printing);
   const cards = order.flatMap((role) => {
-    const signed = manifest.signatures.filter((signature) => signature.role === role);
+    const signed = signatures.filter((signature) => signature.role === role);
     const awaited = signed.length === 0 || manifest.awaitedSigners.includes(role);
     return [
       ...signed.map((signature) => signedCard(printing, signature)),

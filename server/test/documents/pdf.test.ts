@@ -79,6 +79,19 @@ test('a draft says that it is one, what it lacks and who has not signed', async 
     expect(text).toContain(words);
 });
 
+test('one signature for several stops is printed once, and another signer apart', async () => {
+  const manifest = sampleManifest('generic', { lineCount: 3 });
+  const [first, ...others] = manifest.signatures;
+  const names = ['Gwen Ashworth', 'Gwen Ashworth', 'Sam Okafor'];
+  manifest.signatures = [
+    ...names.map((signerName, i) => ({ ...first, signerName, batchIds: [`batch-${i}`] })),
+    ...others,
+  ];
+  const text = await textOf(manifest);
+  expect(text.match(/Gwen Ashworth/g)).toHaveLength(1);
+  expect(text).toMatch(/Gwen Ashworth [^L]+Lines: 1–2 .*Sam Okafor [^L]+Lines: 3 /);
+});
+
 test('a field added after signing is marked, dated and attributed', async () => {
   const addition = {
     owner: 'vehicle',
