@@ -24,7 +24,9 @@ export function useOpenRequests(): OpenRequests {
   useEffect(() => {
     if (!failure) loadMore();
   }, [failure, loadMore]);
-  return { items, isComplete: items !== undefined && !hasMore, failure, refetch };
+  // Deferred, so that a thousand of them are sorted and drawn between frames.
+  const loaded = useDeferredValue(useMemo(() => ({ items, isComplete: !!items && !hasMore }), [items, hasMore]));
+  return { ...loaded, failure, refetch };
 }
 
 type Window = Pick<PlanStop, 'windowStart' | 'windowEnd'>;

@@ -1,5 +1,5 @@
 import { orderByDistance, routeLengthM, type RouteEnds, type Steps } from '@waste/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../format';
 import type { PlanStop } from './draft';
@@ -31,9 +31,11 @@ export function useOrdering(stops: PlanStop[], ends: RouteEnds, setStops: (stops
   const [last, setLast] = useState<{ before: PlanStop[]; after: string } | null>(null);
 
   const accept = useEffectEvent((ordered: PlanStop[]) => {
-    setLast({ before: stops, after: orderOf(ordered) });
-    setStops(ordered);
-    setOrdering(false);
+    startTransition(() => {
+      setLast({ before: stops, after: orderOf(ordered) });
+      setStops(ordered);
+      setOrdering(false);
+    });
   });
   // A change of stops or ends meanwhile starts the search afresh.
   const problem = [orderOf(stops), ends.start?.lat, ends.start?.lng, ends.end?.lat, ends.end?.lng].join();

@@ -1,6 +1,6 @@
 import { routeLengthM, type Route, type RouteSheet, type SheetStop } from '@waste/core';
 import type { TFunction } from 'i18next';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useList, useRead, useWrite, type Args } from '../api';
 import { useFormat, type Format } from '../format';
@@ -53,7 +53,9 @@ export function stopQuantity({ collection, estQty, unit }: SheetStop, t: TFuncti
 export function useRouteSheet(id: string) {
   const read = useRead('getRoute', { id });
   useContactCheck(read.data && [read.data], read.refetch);
-  return read;
+  // Deferred, so that a long route is drawn between frames.
+  const data = useDeferredValue(read.data);
+  return { ...read, data: data?.id === id ? data : undefined };
 }
 
 /** All that a route's detail shows and offers. */

@@ -65,6 +65,11 @@ export function usePlanner(start: PlanStart) {
     [worked, stops, organization, facility, t],
   );
 
+  const load = useMemo(
+    () => vehicle && capacityView([...collectedOf(worked), ...stops.map(estimateOf)], vehicle.capacityKg, t, format),
+    [worked, stops, vehicle, t, format],
+  );
+
   const fieldsOf = (stop: PlanStop): FieldValues => draft.manifestFields[manifestGroup(rules, stop)] ?? {};
   const withStops = (planned: PlanStop[]) => ({
     requestIds: [...worked.map(({ requestId }) => requestId), ...planned.map(({ id }) => id)],
@@ -124,7 +129,7 @@ export function usePlanner(start: PlanStart) {
       draft.setManifestFields((all) => ({ ...all, [manifestGroup(rules, stop)]: values })),
     ordering,
     map,
-    load: vehicle && capacityView([...collectedOf(worked), ...stops.map(estimateOf)], vehicle.capacityKg, t, format),
+    load,
     findings,
     conflict: isSaving ? null : conflict,
     /** Why it cannot be saved now. */

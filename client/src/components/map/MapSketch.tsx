@@ -1,5 +1,5 @@
 import { PIN_GLYPHS, pinColors, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
-import { useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
@@ -7,7 +7,7 @@ import { makeStyles, useColors } from '../../styles/theme';
 
 const FONT = { fontFamily: 'system-ui', fontWeight: '700' } as const;
 
-function Pin({ pin }: { pin: SketchPin }) {
+const Pin = memo(function Pin({ pin }: { pin: SketchPin }) {
   const colors = useColors();
   const { x, y, radius, kind, label } = pin;
   const { fill, ink } = pinColors(pin, colors);
@@ -27,15 +27,19 @@ function Pin({ pin }: { pin: SketchPin }) {
       )}
     </G>
   );
-}
+});
 
 /** The pins, the line and the position, to scale, on plain ground. Pins are too small for a thumb: their list is not. */
-export function MapSketch(props: MapProps & { height: number }) {
+export function MapSketch({ pins, line, position, height }: MapProps & { height: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const sketch = width > 0 ? sketchOf(props, width, props.height) : null;
+  const drawnWidth = useDeferredValue(width);
+  const sketch = useMemo(
+    () => (drawnWidth > 0 ? sketchOf({ pins, line, position }, drawnWidth, height) : null),
+    [pins, line, position, drawnWidth, height],
+  );
   const blue = colors.tones.underWay.solid;
 
   return (
@@ -47,7 +51,7 @@ export function MapSketch(props: MapProps & { height: number }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {sketch && (
-        <Svg width={width} height={props.height}>
+        <Svg width={width} height={height}>
           <Path d={sketch.grid} stroke={colors.border} />
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             <Path d={sketch.line} stroke={colors.card} strokeWidth={sketch.lineWidth * 2} />

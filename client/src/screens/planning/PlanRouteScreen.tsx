@@ -1,5 +1,5 @@
 import { useCalendar, useOpenRequests, usePlanner, useRead, type Planner, type PlanStart } from '@waste/frontend';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -74,10 +74,14 @@ export function PlanRouteScreen({ route: { params } }: ScreenProps<'PlanRoute'>)
     return 'id' in params ? null : { date: params.date, stops: params.requestIds.flatMap((id) => byId.get(id) ?? []) };
   });
 
-  if (picked) return <Editor title={t('New route')} start={picked} />;
-  if (read.data) return <Editor title={t('Edit route')} start={{ route: read.data }} />;
+  const title = picked ? t('New route') : t('Edit route');
+  const start = picked ?? (read.data && { route: read.data });
+  // Deferred, so that the screen opens at once, and the form is built between frames.
+  const isBuilt = useDeferredValue(Boolean(start), false);
+
+  if (start && isBuilt) return <Editor title={title} start={start} />;
   return (
-    <Screen title={t('Edit route')}>
+    <Screen title={title}>
       <Loaded read={read}>{() => null}</Loaded>
     </Screen>
   );

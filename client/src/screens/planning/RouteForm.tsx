@@ -1,5 +1,5 @@
 import { DRIVERS, type Planner } from '@waste/frontend';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -46,6 +46,8 @@ export function RouteForm({ title, planner, onAddStops, onSave }: Props) {
   const { stops, worked, ordering, obstacle, load, findings } = planner;
   const openStop = stops.find(({ id }) => id === openId);
   const count = worked.length + stops.length;
+  // Deferred, so that the fields show first.
+  const hasStops = useDeferredValue(count > 0, false);
 
   // Whatever went wrong is said at the top.
   const save = async () => (await onSave()) || scrollRef.current?.scrollTo({ y: 0 });
@@ -77,7 +79,7 @@ export function RouteForm({ title, planner, onAddStops, onSave }: Props) {
         title={t('Stops')}
         action={<Button small kind="secondary" icon="plus" label={t('Add stops')} onPress={onAddStops} />}
       >
-        {count > 0 && (
+        {hasStops && (
           <>
             <MapView {...planner.map} height={200} hideList />
             <Row between>

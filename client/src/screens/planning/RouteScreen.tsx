@@ -1,5 +1,6 @@
 import { STATUS_TONES, type RouteSheet, type SheetStop } from '@waste/core';
 import { stopQuantity, useFormat, useRouteSheet, useRouteView, useSession } from '@waste/frontend';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Fact, Loaded, Row, Screen, Section, StatusChip, Text, toast, useDialog } from '../../components';
 import { PinRow, useFirstRows } from '../../components/map/PinList';
@@ -37,6 +38,7 @@ function RouteDetail({ route }: { route: RouteSheet }) {
   const navigation = useAppNavigation();
   const { map, progress, loads, facts, canEdit, cancellation } = useRouteView(route);
   const { rows, more } = useFirstRows(route.stops, 10);
+  const hasStops = useDeferredValue(rows.length > 0, false);
 
   function cancel({ title, text, run }: NonNullable<typeof cancellation>) {
     return dialog.confirm({
@@ -71,7 +73,7 @@ function RouteDetail({ route }: { route: RouteSheet }) {
           onPress={() => navigation.navigate('PlanRoute', { id: route.id })}
         />
       )}
-      {rows.length > 0 && (
+      {hasStops && (
         <>
           <Card style={{ gap: 16 }}>
             <Meter label={t('Progress')} {...progress} />

@@ -20,7 +20,7 @@ export function StopOrder({ planner, scrollRef, onOpen }: Props) {
   const styles = useStyles();
   const format = useFormat();
   const { worked, stops, goneIds } = planner;
-  const { rows, more } = useFirstRows(stops, 12);
+  const { rows, more } = useFirstRows(stops, 10);
 
   function renderStop({ item: stop, index }: { item: PlanStop; index: number }) {
     const facts = [format.quantity(stop.estQty, stop.unit), planner.fieldsOf(stop).officialNumber, stop.wasteName];

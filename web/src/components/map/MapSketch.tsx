@@ -1,12 +1,12 @@
 import { palettes } from '@waste/core';
 import { PIN_GLYPHS, pinColors, sketchOf, type MapProps, type SketchPin } from '@waste/frontend';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const colors = palettes.light;
 const blue = colors.tones.underWay.solid;
 
-function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void }) {
+const Pin = memo(function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void }) {
   const { x, y, radius, kind, label } = pin;
   const { fill, ink } = pinColors(pin, colors);
   return (
@@ -30,10 +30,10 @@ function Pin({ pin, onPress }: { pin: SketchPin; onPress?: (id: string) => void 
       )}
     </g>
   );
-}
+});
 
 /** The pins, the line and the position, to scale, on plain ground. */
-export function MapSketch(props: MapProps & { height: number }) {
+export function MapSketch({ pins, line, position, height, onPinPress }: MapProps & { height: number }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const measure = useCallback((element: SVGSVGElement) => {
@@ -41,7 +41,11 @@ export function MapSketch(props: MapProps & { height: number }) {
     observer.observe(element);
     return () => observer.disconnect();
   }, []);
-  const sketch = width > 0 ? sketchOf(props, width, props.height) : null;
+  const drawnWidth = useDeferredValue(width);
+  const sketch = useMemo(
+    () => (drawnWidth > 0 ? sketchOf({ pins, line, position }, drawnWidth, height) : null),
+    [pins, line, position, drawnWidth, height],
+  );
 
   return (
     <svg
@@ -63,7 +67,7 @@ export function MapSketch(props: MapProps & { height: number }) {
           </text>
           {sketch.position && <circle {...sketch.position} r={22} fill={blue} opacity={0.18} />}
           {sketch.pins.map((pin) => (
-            <Pin key={pin.id} pin={pin} onPress={props.onPinPress} />
+            <Pin key={pin.id} pin={pin} onPress={onPinPress} />
           ))}
           {sketch.position && <circle {...sketch.position} r={7} fill={blue} stroke={colors.card} strokeWidth={2.5} />}
         </>

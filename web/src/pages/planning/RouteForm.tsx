@@ -1,6 +1,6 @@
 import { Box, Button, Card, Typography } from '@mui/material';
 import { DRIVERS, type Planner, type PlanStop } from '@waste/frontend';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiMap, FiShuffle } from 'react-icons/fi';
 import { useNavigate } from 'react-router';
@@ -106,6 +106,9 @@ export function RouteForm({ planner, isNew }: Props) {
   const [detailed, setDetailed] = useState<PlanStop>();
   const title = isNew ? t('New route') : t('Route');
   const count = planner.worked.length + planner.stops.length;
+  // Deferred, so that the first tick shows at once, and the map and the list are built between frames.
+  const hasStops = useDeferredValue(count > 0);
+  const map = useDeferredValue(planner.map);
   return (
     <Card component="section" aria-label={title} sx={{ overflow: 'clip' }}>
       <Box sx={{ display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2, p: { xs: 2, sm: 3 } }}>
@@ -115,12 +118,12 @@ export function RouteForm({ planner, isNew }: Props) {
         </Box>
         <Assignment control={planner.control} />
         <PlanNotices planner={planner} onStop={(id) => setDetailed(planner.stops.find((stop) => stop.id === id))} />
-        {count === 0 ? (
+        {!hasStops ? (
           <Empty icon={FiMap} title={t('No stops yet')} text={t('Pick open requests to add them to this route.')} />
         ) : (
           <>
             {planner.load && <Meter label={t('Estimated load')} {...planner.load} />}
-            <MapView {...planner.map} height={220} hideList />
+            <MapView {...map} height={220} hideList />
             <OrderBar ordering={planner.ordering} />
             <StopOrder planner={planner} onDetails={setDetailed} />
           </>
