@@ -25,8 +25,8 @@ async function bundleServer() {
   });
 }
 
-async function compressFiles(folder) {
-  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+async function compressFiles(folder, quality) {
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } };
   const names = readdirSync(inRoot(folder), { recursive: true }).filter((name) =>
     /\.(js|css|svg|json|ttf)$/.test(name),
   );
@@ -51,7 +51,7 @@ const PARTS = {
     output: 'dist/web',
     async build() {
       await run('vite build --outDir ../dist/web --emptyOutDir --logLevel warn', { cwd: 'web', env: PRODUCTION });
-      await compressFiles('dist/web');
+      await compressFiles('dist/web', 11);
     },
   },
   app: {
@@ -63,7 +63,8 @@ const PARTS = {
       const env = { ...EXPO_ENV, ...PRODUCTION, EXPO_PUBLIC_API_URL: '', GOOGLE_MAPS_API_KEY: '' };
       await run('expo export --platform web --output-dir ../dist/app', { cwd: 'client', env });
       await run('node client/serviceWorker.mjs dist/app');
-      await compressFiles('dist/app');
+      // The best quality would take longer than the build itself on its one large script.
+      await compressFiles('dist/app', 9);
     },
   },
 };
