@@ -54,7 +54,7 @@ export function ScreenHeader({ inTab, title, subtitle, actions, live }: HeaderPr
   return (
     <View style={[styles.header, inTab && styles.tabHeader]}>
       {!inTab && <IconButton icon="arrow-left" label={t('Back')} onPress={navigation.goBack} />}
-      <View style={styles.words}>
+      <View style={[styles.words, inTab && styles.tabWords]}>
         <Text
           role="heading"
           aria-level={1}
@@ -83,7 +83,9 @@ export function ScreenHeader({ inTab, title, subtitle, actions, live }: HeaderPr
 
 const useStyles = makeStyles((colors) => ({
   header: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 9, paddingVertical: 8 },
-  tabHeader: { paddingLeft: GUTTER, paddingTop: 14 },
+  tabHeader: { paddingLeft: GUTTER, paddingTop: 8, alignItems: 'flex-start' },
+  // The title stays in one place from tab to tab, with a line under it or without.
+  tabWords: { paddingTop: 6 },
   words: { flex: 1 },
   under: { flexDirection: 'row', columnGap: 10 },
   subtitle: { flexShrink: 1 },

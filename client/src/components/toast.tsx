@@ -4,12 +4,14 @@ import { t } from 'i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { GUTTER, makeStyles, RADIUS } from '../styles/theme';
+import { GUTTER, makeStyles, RADIUS, TOUCH } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 // A toast is dark in both schemes, to stand clear of the cards under it.
 const { tones, text, border, field } = palettes.dark;
+/** Leaves the count of unsent items in view, since a save often changes it. */
+const BELOW_BANNER = TOUCH + 8;
 const LOOKS = {
   success: { icon: 'check-circle', color: tones.done.text, visibilityTime: 3000 },
   info: { icon: 'info', color: tones.underWay.text, visibilityTime: 5000 },
@@ -57,7 +59,7 @@ export function Toasts() {
   // Taps pass through, so a toast never stands between a thumb and the button under it.
   return (
     <View style={styles.layer}>
-      <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + 8} />
+      <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + BELOW_BANNER} />
     </View>
   );
 }

@@ -13,8 +13,8 @@ export function BatchTags({ batch }: { batch: Batch }) {
     <Row wrap gap={6}>
       <Tag label={batchQuantity(batch, format, t)} />
       {!!batch.wasteCode && <Tag label={batch.wasteCode} />}
-      {batch.hazardous && <Tag tone="waiting" icon="alert-triangle" label={t('Hazardous')} />}
-      {batch.rejectionOpen && <Tag tone="refused" icon="alert-circle" label={t('Rejection open')} />}
+      {batch.hazardous && <Tag tone="refused" icon="alert-triangle" label={t('Hazardous')} />}
+      {batch.rejectionOpen && <Tag tone="waiting" icon="alert-circle" label={t('Rejection open')} />}
     </Row>
   );
 }

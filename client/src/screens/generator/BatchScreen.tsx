@@ -14,6 +14,11 @@ function Detail({ batch }: { batch: BatchDetail }) {
   const { navigate } = useAppNavigation();
   const { headline, steps, facts, timeline } = useBatchView(batch);
   const { manifestId, manifestNumber, manifestStatus } = batch;
+  const shownSteps = steps.map((step) => ({
+    ...step,
+    icon: EVENT_ICONS[step.status],
+    state: step.tone === 'done' ? ('done' as const) : step.state,
+  }));
 
   return (
     <>
@@ -22,7 +27,7 @@ function Detail({ batch }: { batch: BatchDetail }) {
         <Text variant="heading" aria-live="polite">
           {headline}
         </Text>
-        <Stepper steps={steps.map((step) => ({ ...step, icon: EVENT_ICONS[step.status] }))} />
+        <Stepper steps={shownSteps} />
         <IconLine icon="map-pin">{batch.siteName}</IconLine>
         <BatchTags batch={batch} />
       </Card>

@@ -64,7 +64,7 @@ export function RequestFields({ form, wasteType, generatorId }: Props) {
       />
       <View style={styles.wasteType}>
         <SetupSelectField control={control} name="wasteTypeId" list="wasteTypes" label={t('Waste type')} />
-        {wasteType?.hazardous && <Tag tone="waiting" icon="alert-triangle" label={t('Hazardous')} />}
+        {wasteType?.hazardous && <Tag tone="refused" icon="alert-triangle" label={t('Hazardous')} />}
       </View>
       <Row gap={10} style={styles.pair}>
         <View style={styles.quantity}>
