@@ -31,7 +31,9 @@ function filtered(db: Db, caller: Caller, search: ManifestQuery) {
     query = query.where(
       'manifests.id',
       'in',
-      ours.unionAll(own.where('officialNumber', 'in', [number, number.toUpperCase()])),
+      ours.unionAll(
+        own.where('officialNumber', 'in', [number, number.toUpperCase(), number.toUpperCase().replace(/[\s.-]/g, '')]),
+      ),
     );
   }
   // These few have indexes of their own, by organisation.

@@ -1,3 +1,4 @@
+import { profileCompany } from '../documents/companies';
 import { apiClient } from '../support/client';
 import { createCompany, PASSWORD, signedBy } from '../support/company';
 import { expect, test } from 'vitest';
@@ -63,6 +64,19 @@ test('an empty field can be filled once, and is then never overwritten', async (
   });
   expect((await co.admin.send('PATCH', path, { fields: { officialNumber: 'GOV-2' } })).status).toBe(409);
   expect((await co.admin.send('PATCH', path, { fields: { number: 'X' } })).status).toBe(422);
+});
+
+test('an official number is one number however it is spelled', async () => {
+  const co = await profileCompany(server, 'us');
+  const requests = [await co.request(), await co.request()];
+  const spelled = ['123456789 jjk', '123456789JJK'];
+  const route = await co.plan(requests, {
+    manifestFields: Object.fromEntries(requests.map(({ id }, i) => [id, { officialNumber: spelled[i] }])),
+  });
+  for (const stop of route.stops) await co.collect(stop);
+  expect((await co.admin.get('/manifests?number=123456789-jjk')).items).toMatchObject([
+    { officialNumber: '123456789JJK', lineCount: 2 },
+  ]);
 });
 
 test('void keeps its number; the replacement takes mended Setup, is signed again and gets the next', async () => {

@@ -1,4 +1,4 @@
-import { fieldErrors, fieldsOf, type FieldOwner, type FieldRule, type Profile } from '@waste/core';
+import { fieldErrors, fieldsOf, FORMATS, type FieldOwner, type FieldRule, type Profile } from '@waste/core';
 import { refuseErrors } from '../../errors';
 
 /** The filled ones of `given`, or a 422 for a key that `accepts` does not take or a value of the wrong form. */
@@ -18,7 +18,10 @@ export function checkFields(
   const fields = Object.fromEntries(filled);
   const unknown = filled.filter(([key]) => !known.has(key)).map(([key]) => [key, 'There is no such field']);
   refuseErrors({ ...Object.fromEntries(unknown), ...fieldErrors(rules, owner, { fields }) }, prefix);
-  return fields;
+  // One spelling of an official number, since it groups stops and is searched for.
+  const format = fieldsOf(rules, owner).find((field) => field.key === 'officialNumber')?.format;
+  const officialNumber = format && fields.officialNumber && FORMATS[format].read(fields.officialNumber);
+  return officialNumber ? { ...fields, officialNumber } : fields;
 }
 
 export function checkLineFields(

@@ -84,8 +84,8 @@ export async function loadPlan(
     if (!stop && request.status !== 'requested')
       throw wrongState('request_taken', phrase('The request at {{site}} is no longer open', { site: site.name }));
     const given = draft.manifestFields?.[request.id] ?? {};
-    checkFields(rules, 'manifest', given, `manifestFields.${request.id}.`);
-    const manifestFields = filled({ ...(stop && fromJson(stop.manifestFields)), ...given });
+    const checked = checkFields(rules, 'manifest', given, `manifestFields.${request.id}.`);
+    const manifestFields = filled({ ...(stop && fromJson(stop.manifestFields)), ...given, ...checked });
     return {
       request,
       site,
