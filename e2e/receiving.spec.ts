@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, confirmDialog, figure, FRONT_ENDS, heading, shown, textbox } from './support/manifestScreens';
+import { button, confirmDialog, figure, FRONT_ENDS, heading, phone, shown, textbox } from './support/manifestScreens';
 import { drawSignature } from './support/signature';
 
 const PLATE = 'YK70 WST';
@@ -111,6 +111,9 @@ for (const ui of FRONT_ENDS) {
       await expect(page.getByText('76,100 kg is more than this vehicle can carry (7,500 kg).')).toBeVisible();
       await expect(page.getByText('Check the weight, or confirm that it is right')).toBeVisible();
 
+      await page.getByRole('checkbox', { name: 'The weight is right' }).click();
+      await expect(page.getByText('Check the weight, or confirm that it is right')).toBeHidden();
+
       await textbox(page, 'Gross weight').fill('8410');
       await expect(shown(page, '307.5 kg allocated')).toBeVisible();
       await expect(shown(page, '102.5 kg allocated')).toBeVisible();
@@ -179,3 +182,17 @@ for (const ui of FRONT_ENDS) {
     });
   });
 }
+
+test('a receipt confirmed with no connection waits on the phone, and is then sent', async ({ company, openApp }) => {
+  const { stop } = await company.carry('in_transit');
+  const page = await openApp(company.operator);
+  await phone.item(page, PLATE).click();
+  await textbox(page, 'Received quantity').fill('505');
+  await drawSignature(page, "Receiver's signature");
+  await page.context().setOffline(true);
+  await button(page, 'Confirm').click();
+  await expect(shown(page, '1 unsent')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, 'No loads on their way')).toBeVisible();
+  expect(await company.batchOf(stop)).toMatchObject({ status: 'received', qtyReceived: '505' });
+});

@@ -1,6 +1,6 @@
 import type { Load } from '@waste/core';
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useForm, useWatch, type Path, type UseFormReturn } from 'react-hook-form';
 import { showFieldErrors, useWrite, type Failure, type Outcome } from '../api';
 import { useRules, useSession } from '../session';
 import type { DialogForm } from './action';
@@ -19,6 +19,19 @@ function byBatch(failure: Failure, lines: { batchId: string }[]): Failure {
   return { ...failure, fields: Object.fromEntries(fields) };
 }
 
+/** One input can mend another's error, as a gross weight does the tare's. The form itself rechecks only the one typed in. */
+function useClearMended<Request>(
+  form: UseFormReturn<ReceiptValues, unknown, Request>,
+  problems: Record<string, string>,
+) {
+  const earlier = useRef(problems);
+  useEffect(() => {
+    const mended = Object.keys(earlier.current).filter((name) => !problems[name]) as Path<ReceiptValues>[];
+    earlier.current = problems;
+    for (const name of mended) if (form.getFieldState(name).error) form.clearErrors(name);
+  }, [form, problems]);
+}
+
 /** The operator's receipt of a load. `load` may change while it is open; what was typed stays. */
 export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => void, onIncomplete?: () => void) {
   const wording = useWording();
@@ -30,7 +43,7 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
     defaultValues: blankReceipt(load, rules, me.name),
     resolver: resolverFor((values: ReceiptValues, checks) => readReceipt(values, load, rules, checks).request),
   });
-  const { control, getValues, setValue, subscribe, trigger, formState } = form;
+  const { control, getValues, setValue, formState } = form;
   const values = useWatch({ control, compute: (now: ReceiptValues) => now });
 
   useEffect(() => {
@@ -39,13 +52,6 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
     for (const line of awaitingReceipt(load).filter(({ id }) => !lines[id]))
       setValue(`lines.${line.id}`, blankLine(line, rules, signature.svgPath === ''));
   }, [load, rules, getValues, setValue]);
-
-  // One input can mend another's error, as a gross weight does the tare's.
-  const { isSubmitted } = formState;
-  useEffect(() => {
-    if (isSubmitted)
-      return subscribe({ formState: { values: true }, callback: ({ name }) => void (name && trigger()) });
-  }, [isSubmitted, subscribe, trigger]);
 
   const submit = form.handleSubmit(async (request) => {
     const outcome = await write.run(request);
@@ -57,7 +63,9 @@ export function useReceiptForm(load: Load, onDone: (outcome: Outcome<Load>) => v
     }
   }, onIncomplete);
 
-  const { readings, capacity } = readReceipt(values, load, rules, createChecks());
+  const checks = createChecks();
+  const { readings, capacity } = readReceipt(values, load, rules, checks);
+  useClearMended(form, checks.problems);
   const setting = { rules, wording, oneFigure: values.weighing !== 'batches', shared: readings.length > 1 };
   const edited = { shouldDirty: true };
 

@@ -1,16 +1,13 @@
 import type { Conflict } from '@waste/core';
 import { conflictTabs, conflictView, useConflicts, useWording } from '@waste/frontend';
 import { useState } from 'react';
-import { Button, Card, IconLine, Notice, PagedList, Row, Screen, Segmented, Text } from '../../components';
-import { useAppNavigation } from '../../navigation/types';
+import { Card, IconLine, Notice, PagedList, Row, Screen, Segmented, Text } from '../../components';
 import { ActionButton, Actions } from './ActionDialog';
+import { RecordLink } from './parts';
 
 function ConflictCard({ conflict }: { conflict: Conflict }) {
   const wording = useWording();
-  const { t } = wording;
-  const navigation = useAppNavigation();
   const { title, message, raised, resolution, resolve } = conflictView(conflict, wording);
-  const { routeId, batchId } = conflict;
   return (
     <Card>
       <Text variant="strong">{title}</Text>
@@ -19,24 +16,8 @@ function ConflictCard({ conflict }: { conflict: Conflict }) {
       {resolution && <Notice tone="done" title={resolution.outcome} message={resolution.by} />}
       {resolve && <ActionButton action={resolve} />}
       <Row wrap between>
-        {routeId && (
-          <Button
-            small
-            kind="plain"
-            icon="map"
-            label={t('Route')}
-            onPress={() => navigation.navigate('Route', { id: routeId })}
-          />
-        )}
-        {batchId && (
-          <Button
-            small
-            kind="plain"
-            icon="list"
-            label={t('Timeline')}
-            onPress={() => navigation.navigate('Batch', { id: batchId })}
-          />
-        )}
+        <RecordLink screen="Route" id={conflict.routeId} />
+        <RecordLink screen="Batch" id={conflict.batchId} />
       </Row>
     </Card>
   );

@@ -1,9 +1,9 @@
 import type { Load } from '@waste/core';
 import { incomingTabs, loadSummary, useIncoming, useWording } from '@waste/frontend';
 import { useState } from 'react';
-import { Card, Chip, IconLine, PagedList, Screen, Segmented, Tag, TextBox } from '../../components';
+import { Card, Chip, IconLine, PagedList, Screen, Segmented, Tag } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
-import { CardHead, Marks } from './parts';
+import { CardHead, Marks, ReferenceSearch } from './parts';
 
 function LoadCard({ load }: { load: Load }) {
   const wording = useWording();
@@ -40,17 +40,7 @@ export function IncomingScreen() {
         empty={{ icon: 'truck', ...empty }}
         header={
           <>
-            <TextBox
-              hideLabel
-              icon="search"
-              label={t('Find by plate')}
-              placeholder={t('Find by plate')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              maxLength={20}
-              value={plate}
-              onChange={setPlate}
-            />
+            <ReferenceSearch label={t('Find by plate')} maxLength={20} value={plate} onChange={setPlate} />
             <Segmented label={t('Status')} options={incomingTabs(wording)} value={stage} onChange={setStage} />
           </>
         }

@@ -1,17 +1,13 @@
 import type { ManifestLineView, ManifestView } from '@waste/frontend';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Chip, Row, StatusChip, Text } from '../../components';
+import { Card, Chip, Row, StatusChip, Text } from '../../components';
 import { SignatureView } from '../../components/SignatureView';
-import { useAppNavigation } from '../../navigation/types';
 import { makeStyles, RADIUS } from '../../styles/theme';
 import { ActionButton } from './ActionDialog';
-import { ActionRow, CardHead, Facts, Marks } from './parts';
+import { ActionRow, CardHead, Facts, Marks, RecordLink } from './parts';
 
 export function LineCard({ line }: { line: ManifestLineView }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   return (
     <Card>
       <CardHead title={line.title}>
@@ -33,13 +29,7 @@ export function LineCard({ line }: { line: ManifestLineView }) {
       </View>
       <Facts facts={line.facts} />
       <Row wrap between>
-        <Button
-          small
-          kind="plain"
-          icon="list"
-          label={t('Timeline')}
-          onPress={() => navigation.navigate('Batch', { id: line.batchId })}
-        />
+        <RecordLink screen="Batch" id={line.batchId} />
         {line.action && <ActionButton kind="plain" action={line.action} />}
       </Row>
     </Card>

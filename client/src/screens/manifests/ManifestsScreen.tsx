@@ -11,22 +11,11 @@ import {
   type ManifestFilterValues,
 } from '@waste/frontend';
 import { useState } from 'react';
-import {
-  Button,
-  Card,
-  ChoiceChips,
-  IconButton,
-  IconLine,
-  PagedList,
-  Screen,
-  StatusChip,
-  Text,
-  TextBox,
-} from '../../components';
+import { Button, Card, ChoiceChips, IconButton, IconLine, PagedList, Screen, StatusChip, Text } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { useColors } from '../../styles/theme';
 import { ManifestFilters } from './ManifestFilters';
-import { CardHead, Marks } from './parts';
+import { CardHead, Marks, ReferenceSearch } from './parts';
 
 function ManifestCard({ manifest }: { manifest: Manifest }) {
   const wording = useWording();
@@ -72,13 +61,8 @@ export function ManifestsScreen() {
 
   const header = (
     <>
-      <TextBox
-        hideLabel
-        icon="search"
+      <ReferenceSearch
         label={t('Search by number')}
-        placeholder={t('Search by number')}
-        autoCapitalize="characters"
-        autoCorrect={false}
         maxLength={60}
         value={number}
         onChange={(value) => set('number', value)}

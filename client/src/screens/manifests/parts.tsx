@@ -1,7 +1,9 @@
 import type { Action, ManifestFact, Mark } from '@waste/frontend';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, Tag, Text } from '../../components';
+import { Button, Row, Tag, Text, TextBox } from '../../components';
+import { useAppNavigation } from '../../navigation/types';
 import { makeStyles } from '../../styles/theme';
 import { ActionButton } from './ActionDialog';
 
@@ -61,6 +63,28 @@ export function ActionRow({ actions }: { actions: Action[] }) {
         <ActionButton key={action.label} action={action} style={styles.grow} />
       ))}
     </Row>
+  );
+}
+
+const RECORDS = {
+  Batch: { label: 'Timeline', icon: 'list' },
+  Manifest: { label: 'Manifest', icon: 'file-text' },
+  Route: { label: 'Route', icon: 'map' },
+} as const;
+
+/** Opens a related record, if there is one. */
+export function RecordLink({ screen, id }: { screen: keyof typeof RECORDS; id: string | null }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { label, icon } = RECORDS[screen];
+  if (!id) return null;
+  return <Button small kind="plain" icon={icon} label={t(label)} onPress={() => navigation.navigate(screen, { id })} />;
+}
+
+/** For a plate or a manifest's number. */
+export function ReferenceSearch(box: ComponentProps<typeof TextBox>) {
+  return (
+    <TextBox hideLabel icon="search" placeholder={box.label} autoCapitalize="characters" autoCorrect={false} {...box} />
   );
 }
 
