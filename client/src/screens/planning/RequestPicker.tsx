@@ -49,7 +49,7 @@ const RequestCard = memo(function RequestCard({ request, overdue, picked, onTogg
         <Row wrap gap={6} style={styles.tags}>
           <Tag label={format.quantity(request.estQty, request.unit)} />
           <Tag label={datesOf(request)} tone={overdue ? 'refused' : undefined} />
-          {request.hazardous && <Tag label={t('Hazardous')} tone="waiting" icon="alert-triangle" />}
+          {request.hazardous && <Tag label={t('Hazardous')} tone="refused" icon="alert-triangle" />}
         </Row>
       </View>
     </Pressable>
