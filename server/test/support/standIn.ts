@@ -42,6 +42,8 @@ export async function startStandIn(given: Record<string, object> = {}) {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'waste-stand-in-'));
   const front = express();
   const listener = front.listen(0, '127.0.0.1');
+  // A busy test would otherwise find its idle connection closed under it.
+  listener.keepAliveTimeout = 0;
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   let offset = 0;

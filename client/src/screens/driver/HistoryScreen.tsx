@@ -39,17 +39,22 @@ export function HistoryScreen() {
   const cached = useOfflineState(selectHistory);
   const hasCache = useDay().fetchedAt !== undefined;
   return (
-    <Screen title={t('History')} scroll={false}>
+    <Screen
+      title={t('History')}
+      live
+      scroll={false}
+      actions={
+        <Button
+          small
+          kind="plain"
+          icon="file-text"
+          label={t('Manifests')}
+          onPress={() => navigation.navigate('Manifests')}
+        />
+      }
+    >
       <PagedList
         list={{ ...list, items: list.items ?? (hasCache ? cached : undefined) }}
-        header={
-          <Button
-            kind="secondary"
-            icon="file-text"
-            label={t('Manifests')}
-            onPress={() => navigation.navigate('Manifests')}
-          />
-        }
         empty={{
           icon: 'clock',
           title: t('No finished routes'),

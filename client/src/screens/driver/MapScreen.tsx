@@ -77,6 +77,7 @@ export function MapScreen() {
     <Screen
       title={t('Map')}
       subtitle={`${route.plate} · ${format.date(route.date)}`}
+      live
       footer={<NextPlace route={route} position={fix} />}
     >
       <MapView pins={pins} line={pins} position={fix} height={380} onPinPress={open} />

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { batchStatus, hasArrived, routeStatus, type Signature } from '@waste/core';
-import { isKind, type OutboxItem } from '../outbox/item';
+import { isKind, type CommandOf, type OutboxItem } from '../outbox/item';
 import type { CachedRoute, CachedStop } from './cache';
 
 /** How far the driver's work has got towards the server. */
@@ -25,13 +26,16 @@ function deliveryOf(items: OutboxItem[]): Delivery {
 
 const timeOf = ({ payload, queuedAt }: OutboxItem) => payload.at ?? queuedAt;
 
-function signaturesIn(item: OutboxItem): ShownSignature[] {
-  if (isKind(item, 'collectStop'))
-    return [{ signedAt: timeOf(item), ...item.payload.signature, id: item.id, role: 'generator' }];
-  if (!isKind(item, 'sign')) return [];
-  const { signerName, svgPath } = item.payload;
-  return [{ id: item.id, role: 'transporter', signerName, svgPath, signedAt: timeOf(item) }];
-}
+const isSigned = (item: OutboxItem) => isKind(item, 'collectStop') || isKind(item, 'sign');
+
+const signatureIn = weakMapMemoize(
+  (item: OutboxItem & (CommandOf<'collectStop'> | CommandOf<'sign'>)): ShownSignature => {
+    if (isKind(item, 'collectStop'))
+      return { signedAt: timeOf(item), ...item.payload.signature, id: item.id, role: 'generator' };
+    const { signerName, svgPath } = item.payload;
+    return { id: item.id, role: 'transporter', signerName, svgPath, signedAt: timeOf(item) };
+  },
+);
 
 function withItem(stop: CachedStop, item: OutboxItem): CachedStop {
   if (isKind(item, 'collectStop') && !stop.collection) {
@@ -46,11 +50,18 @@ function withItem(stop: CachedStop, item: OutboxItem): CachedStop {
   return stop;
 }
 
-function overlayStop(cached: CachedStop, items: OutboxItem[], departed: boolean): WorkStop {
-  const own = items.filter((item) =>
-    isKind(item, 'sign') ? item.payload.stopIds?.includes(cached.id) : item.payload.id === cached.id,
-  );
-  const photos = items.filter((item) => item.kind === 'addPhoto' && item.stopId === cached.id);
+function itemsByStop(items: OutboxItem[]): Map<string, OutboxItem[]> {
+  const byStop = new Map<string, OutboxItem[]>();
+  const file = (id: string, item: OutboxItem) => byStop.get(id)?.push(item) ?? byStop.set(id, [item]);
+  for (const item of items) {
+    if (isKind(item, 'sign')) item.payload.stopIds?.forEach((id) => file(id, item));
+    else file(item.stopId ?? item.payload.id ?? '', item);
+  }
+  return byStop;
+}
+
+/** Remembered, so that a save works out one stop again and not the whole day. */
+const overlayStop = weakMapMemoize((cached: CachedStop, departed: boolean, ...own: OutboxItem[]): WorkStop => {
   const stop = own.reduce(withItem, cached);
   const facts = { planned: stop.status === 'pending', collected: stop.status === 'collected', departed };
   const unchanged = hasArrived(stop.batchStatus) || (own.length === 0 && !facts.collected);
@@ -59,9 +70,9 @@ function overlayStop(cached: CachedStop, items: OutboxItem[], departed: boolean)
     batchStatus: unchanged
       ? stop.batchStatus
       : batchStatus({ ...facts, cancelled: false, qtyReceived: null, qtyRejected: null, treated: false }),
-    delivery: deliveryOf([...own, ...photos]),
+    delivery: deliveryOf(own),
   };
-}
+});
 
 /** An item that the cached route already includes changes nothing, so it is safe to apply twice. */
 export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRoute {
@@ -70,8 +81,9 @@ export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRout
   const departure = items.find((item) => isKind(item, 'departRoute'));
   const startedAt = route.startedAt ?? (start ? timeOf(start) : null);
   const departedAt = route.departedAt ?? (departure ? timeOf(departure) : null);
+  const byStop = itemsByStop(items);
   const stops = route.stops
-    .map((stop) => overlayStop(stop, items, departedAt !== null))
+    .map((stop) => overlayStop(stop, departedAt !== null, ...(byStop.get(stop.id) ?? [])))
     // The server reopens stops that were added after the truck had left.
     .filter((stop) => !departure || stop.status !== 'pending');
   const having = (status: WorkStop['status']) => stops.filter((stop) => stop.status === status);
@@ -87,7 +99,7 @@ export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRout
       skippedStops: having('skipped').length,
       carried: having('collected').map((stop) => stop.batchStatus),
     }),
-    signatures: [...route.signatures, ...items.flatMap(signaturesIn)],
+    signatures: [...route.signatures, ...items.filter(isSigned).map((item) => signatureIn(item))],
     delivery: deliveryOf(items),
   };
 }

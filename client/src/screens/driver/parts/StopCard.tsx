@@ -36,13 +36,11 @@ export function StopCard({ stop, number, isNext, onPress }: Props) {
           <Text variant="strong">{stop.siteName}</Text>
           <Text variant="caption">{stop.generatorName}</Text>
         </View>
-        <View>
-          <StatusChip status={stop.status} />
-        </View>
       </Row>
       {!!stop.address && <IconLine icon="map-pin">{stop.address}</IconLine>}
       {!!stop.skipReason && <IconLine icon="message-square">{stop.skipReason}</IconLine>}
       <Row wrap gap={6}>
+        {stop.status !== 'pending' && <StatusChip status={stop.status} />}
         <Tag label={wasteOf(stop)} />
         {stop.status !== 'skipped' && (
           <Tag tone={stop.collection ? 'done' : undefined} label={amountOf(stop, format)} />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips, FailureNotice, IconLine, PagedList, Screen } from '../../../components';
 import { useAppNavigation } from '../../../navigation/types';
+import type { WorkRoute } from '../../../services/today/overlay';
 import { currentRoute, pendingStops } from '../../../services/today/progress';
 import { selectRoutes } from '../../../services/today/selectors';
 import { useOffline, useOfflineState } from '../../../store/offlineHooks';
@@ -50,6 +51,11 @@ export function TodayScreen() {
   const listed = [...pending, ...stops.filter((stop) => stop.status !== 'pending')];
   const nextId = route?.status === 'in_progress' ? pending[0]?.id : undefined;
   const dayName = (day: string) => (day === date ? t('Today') : format.date(day));
+  function routeName({ id, date: day }: WorkRoute): string {
+    const sameDay = routes.filter((other) => other.date === day).map((other) => other.id);
+    const number = sameDay.length > 1 && t('Route {{number}}', { number: sameDay.indexOf(id) + 1 });
+    return [dayName(day), number].filter(Boolean).join(' · ');
+  }
   const refetch = () => {
     void sendNow();
     return refresh();
@@ -62,7 +68,7 @@ export function TodayScreen() {
         <ChoiceChips
           scroll
           label={t('Routes')}
-          options={routes.map((one) => ({ value: one.id, label: `${dayName(one.date)} · ${one.plate}` }))}
+          options={routes.map((one) => ({ value: one.id, label: routeName(one) }))}
           value={route?.id}
           onChange={choose}
         />
@@ -75,6 +81,7 @@ export function TodayScreen() {
     <Screen
       title={t('Today')}
       subtitle={format.date(date)}
+      live
       scroll={false}
       footer={route && <RouteAction route={route} />}
     >
