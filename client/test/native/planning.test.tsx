@@ -1,8 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { openApp, press, withServer } from './support/app';
 
 const server = withServer();
+// The sortable list follows its scroll view by a native tag, which the preset's mock lacks.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 test('an admin plans a route with the native date picker, map area and sortable list', async () => {
   const company = await server.createCompany();
