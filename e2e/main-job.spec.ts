@@ -19,6 +19,7 @@ async function fill(page: Page, values: Record<string, string>) {
 async function openForm(office: Page, list: string, add: string) {
   await office.goto(`/settings/${list}`);
   await office.getByRole('link', { name: add }).click();
+  await expect(button(office, 'Save')).toBeVisible();
 }
 
 async function addRecord(office: Page, list: string, add: string, values: Record<string, string>, generator?: string) {

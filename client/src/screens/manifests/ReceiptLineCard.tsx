@@ -60,7 +60,7 @@ function Line({ control, line }: ReceiptLineProps) {
 export const ReceiptLineCard = memo(Line, isSameLine);
 
 const useStyles = makeStyles((colors) => ({
-  tick: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  tick: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   box: {
     width: 26,
     height: 26,

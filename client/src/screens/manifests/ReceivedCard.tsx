@@ -8,7 +8,7 @@ export function ReceivedCard({ batch }: { batch: Batch }) {
   const { title, origin, received, marks, actions } = receivedBatchView(batch, useRules(), wording);
   return (
     <Card>
-      <CardHead title={title}>
+      <CardHead title={title} lines={3}>
         <StatusChip status={batch.status} />
       </CardHead>
       <IconLine icon="map-pin">{origin}</IconLine>

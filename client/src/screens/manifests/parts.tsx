@@ -8,11 +8,11 @@ import { makeStyles } from '../../styles/theme';
 import { ActionButton } from './ActionDialog';
 
 /** A card's bold reference, with a chip opposite. */
-export function CardHead({ title, children }: { title: string; children?: ReactNode }) {
+export function CardHead({ title, lines, children }: { title: string; lines?: number; children?: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.head}>
-      <Text variant="strong" style={styles.fill}>
+      <Text variant="strong" numberOfLines={lines} style={styles.fill}>
         {title}
       </Text>
       {children}
