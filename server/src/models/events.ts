@@ -17,13 +17,12 @@ export async function pageOfEvents(
   caller: Caller,
   { limit, cursor, ...filters }: PageQuery & EventFilters,
 ): Promise<Page<EventRow>> {
-  const ofBatches = db.selectFrom('events').innerJoin('batches', 'batches.id', 'events.batchId').selectAll('events');
+  const readable = matching(db.selectFrom('batches').select('batches.id'), 'batches', scopeOf(caller));
   // The scope on `events` only picks the index; the batch's scope decides.
   const indexed = caller.role === 'generator' ? scopeOf(caller) : { orgId: caller.orgId };
-  let query = matching(
-    matching(ofBatches, 'batches', scopeOf(caller)),
-    'events',
-    filters.id || filters.batchId ? filters : { ...indexed, ...filters },
+  let query = matching(db.selectFrom('events').selectAll(), 'events', { ...indexed, ...filters }).where((event) =>
+    // As a value and not a join, so that events are read in order and each is checked.
+    event('events.batchId', '=', readable.where('batches.id', '=', sql.ref<string>('events.batchId'))),
   );
   // Repeating the condition of the index of unusual events lets the planner use it.
   if (filters.type && !BATCH_STEPS.some((step) => step === filters.type)) {

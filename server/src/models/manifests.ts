@@ -86,7 +86,16 @@ export async function pageOfManifests(db: Db, caller: Caller, search: ManifestQu
   const lines = await wantedLines(db, caller.orgId, search);
 
   const pages = byStatus(filtered(db, caller, search), 'manifests', caller.orgId, statuses).flatMap((query) => {
-    if (!lines) return fetchByDate(query, ['manifests.date', 'manifests.id'], search);
+    const byManifest = (narrowed: typeof query) => fetchByDate(narrowed, ['manifests.date', 'manifests.id'], search);
+    if (!lines) return byManifest(query);
+    // One generator has fewer manifests than a waste type has lines.
+    if (!search.siteId && (search.generatorId || caller.role === 'generator')) {
+      const ofTypes = db
+        .selectFrom('lines')
+        .select((line) => line.fn.countAll<number>().as('count'))
+        .where('lines.manifestId', '=', sql.ref<string>('manifests.id'));
+      return lines.map((wanted) => byManifest(query.where(matching(ofTypes, 'lines', wanted), '>', 0)));
+    }
     // A line repeats its manifest's date, so that the lines of a site or a waste type can be read in order.
     const firstOfItsKind = (wanted: (typeof lines)[number]) =>
       matching(query.innerJoin('lines', 'lines.manifestId', 'manifests.id'), 'lines', wanted).where((row) => {

@@ -184,5 +184,6 @@ test('manifests are found by number, its last digits, site, code and date', asyn
   expect(await find(`siteId=${site.id}`)).toEqual([second.id]);
   expect(await find('code=130205')).toEqual([second.id]);
   expect(await find(`from=${co.today()}&to=${co.today()}&status=closed`)).toEqual([first.id]);
+  expect(await find(`code=130205&generatorId=${co.generator.id}`)).toEqual([second.id]);
   expect(await find('to=2020-01-01')).toEqual([]);
 });
