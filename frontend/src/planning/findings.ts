@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRead, type Args, type Reply } from '../api';
 import { useFormat } from '../format';
 import type { SetupListName } from '../setup';
+import { SETUP_LIST_OF } from '../setup/owners';
 
 /** Where a missing field is filled in: one of Setup's lists, the organisation, or a stop of this plan. */
 export type FieldPlace =
@@ -19,17 +20,12 @@ const OWNER_NAMES: Record<FieldOwner, string> = {
   line: 'Manifest',
   manifest: 'Manifest',
 };
-const LISTS = {
-  generator: 'generators',
-  site: 'sites',
-  wasteType: 'wasteTypes',
-  vehicle: 'vehicles',
-  facility: 'facilities',
-} as const;
 
 function placeOf({ owner, ownerId: id }: MissingField): FieldPlace {
   if (owner === 'organization') return { in: 'organization' };
-  return owner === 'manifest' || owner === 'line' ? { in: 'stop', id } : { in: 'setup', list: LISTS[owner], id };
+  return owner === 'manifest' || owner === 'line'
+    ? { in: 'stop', id }
+    : { in: 'setup', list: SETUP_LIST_OF[owner], id };
 }
 
 /** More than this of one kind are counted, not listed. */

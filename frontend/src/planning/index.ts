@@ -8,6 +8,7 @@ export {
 } from './calendar';
 export { toggleStops, type PlanStop } from './draft';
 export type { FieldPlace, Findings } from './findings';
+export type { MeterProps } from './load';
 export * from './manifestFields';
 export * from './map';
 export * from './routeView';

@@ -11,6 +11,15 @@ export const estimateOf = ({ estQty, unit, densityKgPerM3 }: PlanStop): Amount =
 
 export const collectedOf = (stops: SheetStop[]): Amount[] => stops.flatMap(({ collection }) => collection ?? []);
 
+/** The props of a bar, on the phone and on the website. */
+export interface MeterProps {
+  label: string;
+  /** Opposite the label. */
+  text?: string;
+  percent: number;
+  over?: boolean;
+}
+
 /** A load against a vehicle's capacity, ready to draw as a bar. */
 export function capacityView(amounts: Amount[], capacityKg: string, t: TFunction, format: Format) {
   const { total, percent, over } = capacityUse(amounts, capacityKg);

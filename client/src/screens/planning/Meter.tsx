@@ -1,17 +1,10 @@
+import type { MeterProps } from '@waste/frontend';
 import { View } from 'react-native';
 import { Row, Text } from '../../components';
 import { makeStyles } from '../../styles/theme';
 
-interface Props {
-  label: string;
-  /** Opposite the label. */
-  text?: string;
-  percent: number;
-  over?: boolean;
-}
-
 /** A bar under words that say the same. */
-export function Meter({ label, text, percent, over }: Props) {
+export function Meter({ label, text, percent, over }: MeterProps) {
   const styles = useStyles();
   return (
     <View accessible style={styles.meter}>

@@ -1,16 +1,9 @@
 import { Box, Typography } from '@mui/material';
+import type { MeterProps } from '@waste/frontend';
 import { colors } from '../../styles/theme';
 
-interface Props {
-  label: string;
-  /** Opposite the label. */
-  text?: string;
-  percent: number;
-  over?: boolean;
-}
-
 /** A bar under words that say the same. */
-export function Meter({ label, text, percent, over }: Props) {
+export function Meter({ label, text, percent, over }: MeterProps) {
   const { waiting } = colors.tones;
   return (
     <div>
