@@ -51,7 +51,12 @@ test('an admin requests for a generator: 1,250 is queried, and a lost reply lose
   });
   const page = await openSite(company.admin, '/requests/new');
   await pick(page, 'Generator', 'Aire Valley');
-  await pick(page, 'Site', 'Yard');
+  await pick(page, 'Site', 'Paint shop');
+  // A search over an earlier choice keeps what is typed when its results come.
+  await page.getByRole('combobox', { name: 'Site' }).fill('ya');
+  await expect(page.getByRole('listbox').getByRole('option')).toHaveText([/^Yard/]);
+  await expect(page.getByRole('combobox', { name: 'Site' })).toHaveValue('ya');
+  await page.keyboard.press('Enter');
   await pick(page, 'Waste type', 'Engine oil');
   await expect(page.getByLabel('Unit')).toHaveValue('L');
   await page.getByLabel('Estimated quantity').fill('1,250');

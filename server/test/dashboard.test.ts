@@ -94,6 +94,18 @@ test('F18: an accepted correction moves the totals, and a declined one does not'
   });
 });
 
+test('interim treatment is weighed, and left out of the share kept from landfill', async () => {
+  const co = await createCompany(server);
+  await co.carry('closed');
+  await co.carry('closed', { receive: { treatment: 'landfill' } });
+  const { route } = await co.carry('in_transit');
+  await co.admin.patch('/organization', { regulatoryProfile: 'england', authorityCode: 'CBDU123456' });
+  await co.receive(route, { treatment: 'other', treatmentCode: 'R13' });
+  const dashboard = await co.admin.get('/dashboard');
+  expect(dashboard).toMatchObject({ treated: { kg: '1500' }, keptFromLandfillPercent: 50 });
+  expect(dashboard.byTreatment).toContainEqual({ treatment: 'interim', kg: '500', litres: '0' });
+});
+
 test("a generator's figures are its own", async () => {
   const co = await createCompany(server);
   const neighbour = await co.admin.post('/generators', { legalName: 'Neighbour Ltd', taxId: 'GB9' });

@@ -46,9 +46,12 @@ export function useChoices<List extends ChoiceList>(
   const choices = useMemo(() => items?.map(toChoice) ?? [], [items]);
   // The chosen one may be archived, on a later page or outside the search.
   const { data } = useRead(`${source}.get`, selectedId ? { id: selectedId } : null);
-  const selected = useMemo(
-    () => (data ? toChoice(data) : choices.find(({ id }) => id === selectedId)) ?? null,
-    [data, choices, selectedId],
-  );
+  const {
+    id,
+    label = '',
+    detail = '',
+  } = (data ? toChoice(data) : choices.find((choice) => choice.id === selectedId)) ?? {};
+  // The same object from one search to the next, or a picker would put its label back over what is being typed.
+  const selected = useMemo(() => (id ? { id, label, detail } : null), [id, label, detail]);
   return { ...paging, choices, selected, isLoading: (!items && !paging.failure) || q !== typed };
 }

@@ -1,9 +1,9 @@
 import { Box, Button } from '@mui/material';
-import { defaultRangeExtractor, useWindowVirtualizer } from '@tanstack/react-virtual';
 import type { Failure } from '@waste/frontend';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type MouseEvent, type ReactNode } from 'react';
+import { memo, useEffect, type MouseEvent, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
+import { useVisibleRows } from '../hooks/useVisibleRows';
 import { colors, unseen } from '../styles/theme';
 import { Empty, Failed, FailureAlert, Loading, type EmptyProps } from './states';
 import { ROW_GAP, Table } from './tableStyle';
@@ -47,54 +47,51 @@ export function TwoLines({ main, detail }: { main: ReactNode; detail?: ReactNode
   );
 }
 
-const SHORT_LIST = 40;
-const ROWS_AHEAD = 10;
-
-/** A short list is drawn whole, for printing and finding in the page. Of a long one, only the rows near the screen. */
-function useVisibleRows(items: { id: string }[]) {
-  const bodyRef = useRef<HTMLTableSectionElement>(null);
-  const [scrollMargin, setScrollMargin] = useState(0);
-  useLayoutEffect(() => {
-    if (bodyRef.current) setScrollMargin(Math.round(bodyRef.current.getBoundingClientRect().top + scrollY));
-  }, [items]);
-  const virtualizer = useWindowVirtualizer({
-    count: items.length,
-    estimateSize: () => 62,
-    getItemKey: useCallback((i: number) => items[i]?.id ?? i, [items]),
-    gap: ROW_GAP,
-    overscan: ROWS_AHEAD,
-    rangeExtractor: (range) =>
-      range.count > SHORT_LIST ? defaultRangeExtractor(range) : [...Array(range.count).keys()],
-    scrollMargin,
-    useFlushSync: false,
-  });
-  const visible = virtualizer.getVirtualItems();
-  return {
-    bodyRef,
-    visible,
-    measure: virtualizer.measureElement,
-    above: (visible[0]?.start ?? scrollMargin) - scrollMargin,
-    below: virtualizer.getTotalSize() - ((visible.at(-1)?.end ?? scrollMargin) - scrollMargin),
-  };
-}
-
 const Spacer = ({ height }: { height: number }) =>
   height > ROW_GAP && <tr aria-hidden style={{ height: height - ROW_GAP }} />;
 
-function Grid<Row extends { id: string }>({ label, list, items, columns, rowLink }: Props<Row> & { items: Row[] }) {
+interface LineProps<Row> extends Pick<Props<Row>, 'columns'> {
+  row: Row;
+  index: number;
+  to: string | undefined;
+  ref: Ref<HTMLTableRowElement>;
+}
+
+function Line<Row>({ row, index, columns, to, ref }: LineProps<Row>) {
   const navigate = useNavigate();
+
+  function open({ target, currentTarget }: MouseEvent) {
+    // React also bubbles clicks from a cell's menus and dialogs, which lie outside the row.
+    const isOnRow = target instanceof Element && currentTarget.contains(target) && !target.closest('a, button, input');
+    if (to && isOnRow && getSelection()?.type !== 'Range') void navigate(to);
+  }
+
+  return (
+    <tr ref={ref} data-index={index} aria-rowindex={index + 2} data-opens={to} onClick={open}>
+      {columns.map(({ heading, cell, align, hideHeading }, i) => (
+        <td key={heading} data-label={hideHeading ? undefined : heading} data-align={align}>
+          {to && i === 0 ? (
+            <Link to={to} className="opener">
+              {cell(row)}
+            </Link>
+          ) : (
+            cell(row)
+          )}
+        </td>
+      ))}
+    </tr>
+  );
+}
+// Scrolling draws only the rows that come into view.
+const SteadyLine = memo(Line) as typeof Line;
+
+function Grid<Row extends { id: string }>({ label, list, items, columns, rowLink }: Props<Row> & { items: Row[] }) {
   const { bodyRef, visible, measure, above, below } = useVisibleRows(items);
   const { hasMore, loadMore, failure } = list;
   const isNearEnd = visible.at(-1)?.index === items.length - 1;
   useEffect(() => {
     if (isNearEnd && !failure) loadMore?.();
   }, [isNearEnd, failure, loadMore]);
-
-  function open({ target, currentTarget }: MouseEvent, to: string) {
-    // React also bubbles clicks from a cell's menus and dialogs, which lie outside the row.
-    const isOnRow = target instanceof Element && currentTarget.contains(target) && !target.closest('a, button, input');
-    if (isOnRow && getSelection()?.type !== 'Range') void navigate(to);
-  }
 
   return (
     <Table aria-label={label} aria-rowcount={hasMore ? -1 : items.length + 1}>
@@ -111,29 +108,7 @@ function Grid<Row extends { id: string }>({ label, list, items, columns, rowLink
         <Spacer height={above} />
         {visible.map(({ index, key }) => {
           const row = items[index] as Row;
-          const to = rowLink?.(row);
-          return (
-            <tr
-              key={key}
-              ref={measure}
-              data-index={index}
-              aria-rowindex={index + 2}
-              data-opens={to}
-              onClick={(event) => to && open(event, to)}
-            >
-              {columns.map(({ heading, cell, align, hideHeading }, i) => (
-                <td key={heading} data-label={hideHeading ? undefined : heading} data-align={align}>
-                  {to && i === 0 ? (
-                    <Link to={to} className="opener">
-                      {cell(row)}
-                    </Link>
-                  ) : (
-                    cell(row)
-                  )}
-                </td>
-              ))}
-            </tr>
-          );
+          return <SteadyLine key={key} ref={measure} {...{ row, index, columns }} to={rowLink?.(row)} />;
         })}
         <Spacer height={below} />
       </tbody>

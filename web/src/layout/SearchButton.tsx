@@ -1,10 +1,10 @@
 import { Box, ButtonBase } from '@mui/material';
-import { lazy, Suspense, useState } from 'react';
+import { UNREACHABLE } from '@waste/frontend';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiSearch } from 'react-icons/fi';
+import { toast } from 'react-toastify';
 import { colors } from '../styles/theme';
-
-const SearchDialog = lazy(() => import('./SearchDialog'));
 
 const lookOfAField = {
   flexShrink: 0,
@@ -23,16 +23,18 @@ const lookOfAField = {
 
 export function SearchButton() {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
+  const [opened, setOpened] = useState<typeof import('./SearchDialog')>();
+  // Not React's lazy: with no connection it would take the whole page down, and any form on it.
+  const open = () => import('./SearchDialog').then(setOpened, () => toast.error(t(UNREACHABLE.message)));
   return (
     <>
-      <ButtonBase aria-label={t('Search')} aria-haspopup="dialog" onClick={() => setOpen(true)} sx={lookOfAField}>
+      <ButtonBase aria-label={t('Search')} aria-haspopup="dialog" onClick={open} sx={lookOfAField}>
         <FiSearch size={20} />
         <Box component="span" sx={{ display: { xs: 'none', lg: 'inline' } }}>
           {t('Search')}
         </Box>
       </ButtonBase>
-      <Suspense>{isOpen && <SearchDialog onClose={() => setOpen(false)} />}</Suspense>
+      {opened && <opened.SearchDialog onClose={() => setOpened(undefined)} />}
     </>
   );
 }

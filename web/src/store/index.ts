@@ -33,7 +33,6 @@ function forget(why: 'signedOut' | 'expired'): void {
 export async function signOut(): Promise<void> {
   forget('signedOut');
   await http.endSession();
-  store.dispatch(api.util.resetApiState());
 }
 
 // Tabs share one cookie. When another tab changes user, this one must not go on under the old name.

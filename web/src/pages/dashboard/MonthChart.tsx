@@ -26,7 +26,7 @@ export default function MonthChart({ byMonth }: Pick<Dashboard, 'byMonth'>) {
     <BarChart
       responsive
       data={data}
-      title={t('Tonnes by month')}
+      aria-label={t('Tonnes by month')}
       margin={{ top: 8 }}
       style={{ width: '100%', height: '100%' }}
     >
