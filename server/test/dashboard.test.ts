@@ -1,6 +1,7 @@
 import { ATTENTION_KINDS, OPEN_STATUSES } from '@waste/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { profileCompany } from './documents/companies';
 import { createCompany, PASSWORD } from './support/company';
 import { apiClient } from './support/client';
 import { startServer } from './support/server';
@@ -95,12 +96,13 @@ test('F18: an accepted correction moves the totals, and a declined one does not'
 });
 
 test('interim treatment is weighed, and left out of the share kept from landfill', async () => {
-  const co = await createCompany(server);
-  await co.carry('closed');
-  await co.carry('closed', { receive: { treatment: 'landfill' } });
-  const { route } = await co.carry('in_transit');
-  await co.admin.patch('/organization', { regulatoryProfile: 'england', authorityCode: 'CBDU123456' });
-  await co.receive(route, { treatment: 'other', treatmentCode: 'R13' });
+  const co = await profileCompany(server, 'england');
+  const treatments = [
+    { treatment: 'recycling', treatmentCode: 'R3' },
+    { treatment: 'landfill', treatmentCode: 'D1' },
+    { treatment: 'other', treatmentCode: 'R13' },
+  ];
+  for (const receive of treatments) await co.load('closed', [{ receive }]);
   const dashboard = await co.admin.get('/dashboard');
   expect(dashboard).toMatchObject({ treated: { kg: '1500' }, keptFromLandfillPercent: 50 });
   expect(dashboard.byTreatment).toContainEqual({ treatment: 'interim', kg: '500', litres: '0' });

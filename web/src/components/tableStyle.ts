@@ -31,7 +31,7 @@ export const Table = styled('table')({
     'tr[data-index]': {
       position: 'relative',
       display: 'grid',
-      gridTemplateColumns: 'repeat(2, minmax(0, 1fr))',
+      gridTemplateColumns: 'repeat(auto-fill, minmax(125px, 1fr))',
       gap: '10px 12px',
       marginBottom: ROW_GAP,
       padding: 14,
