@@ -37,7 +37,9 @@ test.each(batches)(
         expect(statuses).toEqual(faultless.get(key));
       } catch (error) {
         const { message, actual } = error as Error & { actual?: unknown };
-        failures.push(`SIMULATION_SEED=${seed}: ${message} ${JSON.stringify(actual) ?? ''}`);
+        failures.push(
+          `SIMULATION_SEED=${seed}: ${message} ${JSON.stringify(actual) ?? ''}, after ${world.story.slice(0, 60).join(', ')}`,
+        );
         standIn.fault = () => undefined;
       }
     }
@@ -55,7 +57,7 @@ test.each(batches)(
       'reassign',
       'cancelRoute',
     ];
-    if (last - first >= 100) expect(Object.keys(world.met)).toEqual(expect.arrayContaining(troubles));
+    if (last - first >= 100) expect([...world.met]).toEqual(expect.arrayContaining(troubles));
   },
   900_000,
 );

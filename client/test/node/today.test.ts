@@ -142,3 +142,16 @@ test('F19: three pickups of 600 kg on a 1,000 kg truck read 180%, and are not bl
   await phone.sync();
   expect(phone.unsent()).toEqual([]);
 });
+
+test('a load can still be delivered when the server completed the route before its collection came', async () => {
+  const { phone, route, stops } = await driverWithRoute(standIn, 2);
+  await phone.skip(stops[0].id);
+  await phone.app.sendNow();
+  blockCommands();
+  await phone.collect(stops[1].id);
+  await phone.sign(route.id);
+  await company.admin.post(`/routes/${route.id}/cancel`, {});
+  standIn.fault = () => undefined;
+  await phone.sync();
+  expect(nextStep(phone.route(route.id), phone.rules())).toBe('depart');
+});

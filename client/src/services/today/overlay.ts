@@ -93,7 +93,8 @@ export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRout
     departedAt,
     stops,
     status: routeStatus({
-      previous: route.status,
+      // The server keeps a route completed when a late collection joins it, but that load has still to be delivered.
+      previous: 'in_progress',
       started: startedAt !== null,
       pendingStops: having('pending').length,
       skippedStops: having('skipped').length,

@@ -38,8 +38,10 @@ export async function createWorld(standIn: StandIn) {
       facility,
       await admin.post('/facilities', { name: 'East', licenseNo: 'E1', address: 'East Road', lat: 53, lng: -1 }),
     ],
-    /** How often each thing was met, to show that the schedules do reach them. */
-    met: {} as Record<string, number>,
+    /** All that was met, to show that the schedules do reach it. */
+    met: new Set<string>(),
+    /** What has happened in this schedule, for the report of a failure. */
+    story: [] as string[],
   };
 }
 type World = Awaited<ReturnType<typeof createWorld>>;
@@ -84,7 +86,11 @@ export async function runSchedule(world: World, plan: Plan, { seed, faults, admi
   const { company } = standIn;
   // A stream for each source of chance, so that one's draws do not shift another's.
   const [turns, network, kills, office] = [1, 2, 3, 4].map((stream) => seeded(seed * 4 + stream));
-  const meet = (what: string) => void (world.met[what] = (world.met[what] ?? 0) + 1);
+  world.story = [];
+  function meet(what: string) {
+    world.met.add(what);
+    world.story.push(what);
+  }
 
   const { user, phone } = await newDriver(standIn);
   const requests: object[] = [];
@@ -144,6 +150,8 @@ export async function runSchedule(world: World, plan: Plan, { seed, faults, admi
     if (!nextAction() && (phone.unsent().length === 0 || turns.chance(0.03))) {
       troubled = false;
       await phone.sync();
+      // A request that left before the faults ended may still have failed.
+      if (phone.unsent().length > 0) await phone.sync();
       if (nextAction()) continue;
       break;
     }
@@ -151,7 +159,9 @@ export async function runSchedule(world: World, plan: Plan, { seed, faults, admi
     if (troubled && turns.chance(0.25)) phone.online = !phone.online;
     if (troubled && turns.chance(0.1)) (standIn.passTime(16 * 60_000), meet('token expiry'));
     // A refresh may have changed the route meanwhile, so the driver looks again.
-    confirmed.push(...((await unlessKilled<Command[]>(async () => nextAction()?.() ?? [])) ?? []));
+    const saved = (await unlessKilled<Command[]>(async () => nextAction()?.() ?? [])) ?? [];
+    confirmed.push(...saved);
+    if (saved[0]) meet(`${saved[0].kind} v${saved[0].payload['routeVersion']}`);
     if (turns.chance(0.4)) void phone.app.refresh();
     if (turns.chance(0.4)) phone.clock.pass(turns.pick([5_000, 30_000, 600_000]));
     if (turns.chance(0.5)) await unlessKilled(() => phone.app.sendNow());
