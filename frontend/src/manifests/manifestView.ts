@@ -13,6 +13,7 @@ import {
 } from '@waste/core';
 import { useMemo } from 'react';
 import { useSession } from '../session';
+import { SETUP_LIST_OF } from '../setup/owners';
 import type { Action } from './action';
 import { correctionChange } from './corrections';
 import { useWording } from './fields';
@@ -26,14 +27,6 @@ export type FillPlace =
   | { kind: 'organization' }
   | { kind: 'setup'; list: keyof typeof setupLists; id: string }
   | { kind: 'here'; action: Action };
-
-const SETUP_LIST_OF = {
-  generator: 'generators',
-  site: 'sites',
-  wasteType: 'wasteTypes',
-  vehicle: 'vehicles',
-  facility: 'facilities',
-} as const;
 
 function fillPlace({ owner, ownerId }: MissingField, setting: ManifestSetting): FillPlace | undefined {
   if (setting.me.role !== 'admin') return undefined;
