@@ -1,12 +1,13 @@
 import {
   endpoints,
   isDriverCommand,
+  LIMITS,
   outboxFile,
   type DriverCommand,
   type Endpoint,
   type ErrorBody,
   type OutboxFile,
-  LIMITS,
+  type OutboxImport,
 } from '@waste/core';
 import type { Call, Caller, Reply } from '../context';
 import { ApiError, invalid, parse } from '../errors';
@@ -60,7 +61,7 @@ export async function importOutbox(call: Call<'importOutbox'>): Reply<'importOut
   const { id, orgId, name } = user;
   const driver: Caller = { id, orgId, name, role: 'driver', generatorId: null, facilityId: null };
 
-  const results = [];
+  const results: OutboxImport['items'] = [];
   for (const item of items) {
     const error = await replay(call, driver, item).then(() => null, refusalIn);
     results.push({ clientId: item.payload.clientId, kind: item.kind, subject: item.subject, error });

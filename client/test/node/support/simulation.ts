@@ -157,7 +157,10 @@ export async function runSchedule(world: World, plan: Plan, { seed, faults, admi
     }
     if (admin && turn < 20 && office.chance(0.3)) meet(await interfere(world, route, office));
     if (troubled && turns.chance(0.25)) phone.online = !phone.online;
-    if (troubled && turns.chance(0.1)) (standIn.passTime(16 * 60_000), meet('token expiry'));
+    if (troubled && turns.chance(0.1)) {
+      standIn.passTime(16 * 60_000);
+      meet('token expiry');
+    }
     // A refresh may have changed the route meanwhile, so the driver looks again.
     const saved = (await unlessKilled<Command[]>(async () => nextAction()?.() ?? [])) ?? [];
     confirmed.push(...saved);
