@@ -18,7 +18,7 @@ export async function freePort() {
 // Debian keeps the server's programs off the PATH.
 function program(name) {
   const root = '/usr/lib/postgresql';
-  return existsSync(root) ? path.join(root, readdirSync(root).sort().at(-1), 'bin', name) : name;
+  return existsSync(root) ? path.join(root, readdirSync(root).sort().reverse()[0], 'bin', name) : name;
 }
 
 /** A throwaway PostgreSQL on loopback, as a child process. */
@@ -37,7 +37,7 @@ export async function startPostgres() {
     const flags = ['-D', folder, '-p', String(port), '-h', '127.0.0.1', '-k', '', '-c', 'max_connections=300'];
     child = spawn(program('postgres'), flags, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
     await new Promise((resolve, reject) => {
-      child.stderr.on('data', (text) => String(text).includes('ready to accept') && resolve(null));
+      child.stderr?.on('data', (text) => String(text).includes('ready to accept') && resolve(null));
       child.once('exit', () => reject(new Error('PostgreSQL did not start')));
     });
   }
