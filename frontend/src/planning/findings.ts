@@ -1,25 +1,14 @@
-import type { FieldOwner, MissingField, Phrase } from '@waste/core';
+import type { MissingField, Phrase } from '@waste/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead, type Args, type Reply } from '../api';
 import { useFormat } from '../format';
 import type { SetupListName } from '../setup';
-import { SETUP_LIST_OF } from '../setup/owners';
+import { ownerLabels, SETUP_LIST_OF } from '../setup/owners';
 
 /** Where a missing field is filled in: one of Setup's lists, the organisation, or a stop of this plan. */
 export type FieldPlace =
   { in: 'setup'; list: SetupListName; id: string } | { in: 'organization' } | { in: 'stop'; id: string };
-
-const OWNER_NAMES: Record<FieldOwner, string> = {
-  organization: 'Organisation',
-  generator: 'Generator',
-  site: 'Site',
-  wasteType: 'Waste type',
-  vehicle: 'Vehicle',
-  facility: 'Facility',
-  line: 'Manifest',
-  manifest: 'Manifest',
-};
 
 function placeOf({ owner, ownerId: id }: MissingField): FieldPlace {
   if (owner === 'organization') return { in: 'organization' };
@@ -52,7 +41,7 @@ export function useFindings(plan: Args<'checkRoute'> | null) {
     missing: missingFields.slice(0, MOST_LISTED).map((field) => ({
       key: `${field.ownerId} ${field.field}`,
       problem: t('Missing: {{field}}', { field: t(field.label) }),
-      owner: `${t(OWNER_NAMES[field.owner])}: ${field.ownerName}`,
+      owner: `${ownerLabels(t)[field.owner]}: ${field.ownerName}`,
       place: placeOf(field),
     })),
     /** What else stops it being saved. */

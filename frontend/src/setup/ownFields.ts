@@ -1,29 +1,10 @@
-import {
-  findProfile,
-  MAX_OWN_FIELDS,
-  STAGES,
-  type FieldOwner,
-  type FieldRule,
-  type RegulatorySettings,
-  type Stage,
-} from '@waste/core';
-import type { TFunction } from 'i18next';
+import { findProfile, MAX_OWN_FIELDS, STAGES, type FieldRule, type RegulatorySettings, type Stage } from '@waste/core';
 import { useFieldArray, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useHttp } from '../api';
+import { ownerLabels } from './owners';
 
 type Requirement = RegulatorySettings['requiredFields'][number];
-
-const ownerLabels = (t: TFunction): Record<FieldOwner, string> => ({
-  organization: t('Organisation'),
-  generator: t('Generator'),
-  site: t('Site'),
-  wasteType: t('Waste type'),
-  vehicle: t('Vehicle'),
-  facility: t('Facility'),
-  line: t('Manifest line'),
-  manifest: t('Manifest'),
-});
 
 const idOf = ({ owner, key }: { owner: string; key: string }) => `${owner}.${key}`;
 
