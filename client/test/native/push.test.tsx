@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor, fireEvent } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 import { openApp, openTab, phone, press, restart, withServer } from './support/app';
 
 const server = withServer();
@@ -54,7 +55,7 @@ test("Profile's switch stops system notifications, and the inbox still fills", a
   const company = await server.createCompany();
   await openApp(server, company.customer);
   await openTab('Profile');
-  fireEvent(await screen.findByRole('switch', { name: 'Notifications' }), 'valueChange', false);
+  fireEvent(await waitFor(() => screen.UNSAFE_getByType(Switch)), 'valueChange', false);
   await waitFor(async () => expect((await company.customer.get('/me')).notificationsEnabled).toBe(false));
   await waitFor(async () => expect(await AsyncStorage.getItem('account')).toContain('"notificationsEnabled":false'));
   await plan(company);
