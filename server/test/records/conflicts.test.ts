@@ -101,6 +101,15 @@ test('stops that the phone never saw reopen at departure', async () => {
   expect(await conflictsOf(co)).toMatchObject([{ kind: 'stop_unseen' }]);
 });
 
+test('a driver who gets a route back can leave with it, having once left while it was not theirs', async () => {
+  const co = await createCompany(server);
+  const { route } = await co.carry('planned');
+  await edit(co, route, { driverId: (await co.addUser('driver')).user.id });
+  await co.depart(route, { routeVersion: 1 });
+  await edit(co, route, { driverId: co.driver.user.id });
+  expect((await co.depart(route)).departedAt).toEqual(expect.any(String));
+});
+
 test('a receipt for a skipped stop is a conflict, and can be set aside', async () => {
   const co = await createCompany(server);
   const { route, stop } = await co.carry('planned');

@@ -107,7 +107,10 @@ async function depart(tx: Tx, shown: ShownRoute, body: Call<'departRoute'>['body
 export const departRoute = (call: Call<'departRoute'>): Reply<'departRoute'> =>
   write(call, async (tx) => {
     const shown = await shownRoute(tx, call.id, call.body.routeVersion);
-    if (!(await findRow(tx.db, 'departures', { routeId: call.id, driverId: tx.caller.id })))
-      await depart(tx, shown, call.body);
+    const earlier = await findRow(tx.db, 'departures', { routeId: call.id, driverId: tx.caller.id });
+    if (!earlier) await depart(tx, shown, call.body);
+    // The first departure came while the route was another driver's, and it has since been handed back.
+    else if (shown.route.driverId === tx.caller.id && shown.route.departedAt === null)
+      await settleRoute(tx, await reopenUnseenStops(tx, shown), { departedAt: earlier.at });
     return readRoute(tx.db, tx.caller, call.id);
   });
