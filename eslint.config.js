@@ -49,11 +49,18 @@ export default ts.config(
   ban(['server/src/**'], 'server imports only core.', layers()),
   ban(['server/src/routes/**'], 'Routes call controllers and services.', [...layers('models'), ...SQL]),
   ban(['server/src/controllers/**'], 'Controllers call services.', [...layers('routes', 'models'), ...SQL]),
-  ban(['server/src/services/**'], 'Services know no HTTP, and leave SQL to models.', [
-    ...layers('routes', 'controllers', 'middleware'),
-    'express',
-    ...SQL,
-  ]),
+  // services/routes holds the trucks' routes, so the HTTP layer of that name is told apart by how far up it is.
+  ...[
+    ['server/src/services/*', '../routes'],
+    ['server/src/services/*/*', '../../routes'],
+  ].map(([files, httpRoutes]) =>
+    ban([files], 'Services know no HTTP, and leave SQL to models.', [
+      ...layers('controllers', 'middleware'),
+      httpRoutes,
+      'express',
+      ...SQL,
+    ]),
+  ),
   ban(['server/src/{models,db,gateways}/**'], 'Imports run from routes to models, never back.', [
     ...layers('routes', 'controllers', 'services'),
     'express',
