@@ -7,13 +7,12 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
-  type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { dataPaths, type Config } from '../config';
+import { cachingStatements } from './sqliteStatements';
 import type { Db } from './tables';
 
 /** A transaction that reads and then writes fails at once if another process wrote in between. This one waits. */
@@ -23,22 +22,6 @@ class LockingDriver extends SqliteDriver {
       CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
     );
   }
-}
-
-function cachingStatements(database: Sqlite.Database): SqliteDatabase {
-  // Sized by the SQL's length, so that the one-off statements of a big insert cannot fill memory.
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    maxSize: 1_000_000,
-    sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => database.prepare(text),
-  });
-  return {
-    prepare: (text) => statements.memo(text),
-    close: () => database.close(),
-    get inTransaction() {
-      return database.inTransaction;
-    },
-  };
 }
 
 export function openSqlite(file: string): Db {

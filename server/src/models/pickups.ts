@@ -22,9 +22,13 @@ interface PickupFilters {
   wasteTypeId?: string | undefined;
 }
 
-function withHazard<Row extends { hazardous: number }>(row: Row) {
-  return { ...row, hazardous: row.hazardous === 1 };
+/** Changes the row in place, since a list has many. */
+function withFlag<Row extends Record<Key, number>, Key extends string>(row: Row, key: Key) {
+  (row as Record<Key, unknown>)[key] = row[key] === 1;
+  return row as unknown as Omit<Row, Key> & Record<Key, boolean>;
 }
+
+const withHazard = <Row extends { hazardous: number }>(row: Row) => withFlag(row, 'hazardous');
 
 function requestsQuery(db: Db) {
   return db
@@ -73,7 +77,7 @@ function batchesQuery(db: Db) {
 }
 
 function toBatch(row: Awaited<ReturnType<ReturnType<typeof batchesQuery>['executeTakeFirstOrThrow']>>): Batch {
-  return { ...row, hazardous: row.hazardous === 1, rejectionOpen: row.rejectionOpen === 1 };
+  return withFlag(withHazard(row), 'rejectionOpen');
 }
 
 export async function readBatches(db: Db, ids: string[]): Promise<Batch[]> {

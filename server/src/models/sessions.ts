@@ -1,27 +1,22 @@
-import type { CompiledQuery } from 'kysely';
 import type { Db } from '../db/tables';
 import type { SessionRow } from '../db/tables/accounts';
+import { runPrepared } from './rows';
 
 export async function insertSession(db: Db, row: SessionRow): Promise<void> {
   await db.insertInto('sessions').values(row).execute();
 }
 
-const sessionUserQuery = (db: Db) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'orgId', 'role', 'name', 'generatorId', 'facilityId', 'lastSeenAt'])
-    .where('sessions.id', '=', '')
-    .where((row) => row.and([row('active', '=', row.lit(1)), row('archived', '=', row.lit(0))]))
-    .compile();
-const compiled = new WeakMap<Db, ReturnType<typeof sessionUserQuery>>();
-type SessionUser = ReturnType<typeof sessionUserQuery> extends CompiledQuery<infer Row> ? Row : never;
-
-/** The session's user, if they may still sign in. Every request runs this, so it is compiled once. */
-export async function findSessionUser(db: Db, sessionId: string): Promise<SessionUser | undefined> {
-  const query = compiled.get(db) ?? sessionUserQuery(db);
-  compiled.set(db, query);
-  return (await db.executeQuery<SessionUser>({ ...query, parameters: [sessionId] })).rows[0];
+/** The session's user, if they may still sign in. */
+export async function findSessionUser(db: Db, sessionId: string) {
+  const [user] = await runPrepared(db, 'session user', [sessionId], () =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'orgId', 'role', 'name', 'generatorId', 'facilityId', 'lastSeenAt'])
+      .where('sessions.id', '=', sessionId)
+      .where((row) => row.and([row('active', '=', row.lit(1)), row('archived', '=', row.lit(0))])),
+  );
+  return user;
 }
 
 export function findSession(db: Db, id: string) {

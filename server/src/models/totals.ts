@@ -1,18 +1,21 @@
 import type { Db } from '../db/tables';
 import type { OpenCountRow, TreatedShareRow, TreatedTotalRow } from '../db/tables/dashboard';
+import { runPrepared } from './rows';
 
 /** Adds signed amounts. No two rows may have the same key. */
 export async function addOpenCounts(db: Db, rows: OpenCountRow[]): Promise<void> {
   if (rows.length === 0) return;
-  await db
-    .insertInto('openCounts')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['scopeId', 'status'])
-        .doUpdateSet((eb) => ({ batches: eb('openCounts.batches', '+', eb.ref('excluded.batches')) })),
-    )
-    .execute();
+  const parameters = rows.flatMap(({ scopeId, status, batches }) => [scopeId, status, batches]);
+  await runPrepared(db, `add open counts ${rows.length}`, parameters, () =>
+    db
+      .insertInto('openCounts')
+      .values(rows.map(({ scopeId, status, batches }) => ({ scopeId, status, batches })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['scopeId', 'status'])
+          .doUpdateSet((eb) => ({ batches: eb('openCounts.batches', '+', eb.ref('excluded.batches')) })),
+      ),
+  );
 }
 
 /** Adds signed amounts. No two rows may have the same key. */
