@@ -92,6 +92,7 @@ export function Select({
           style={[field.box, styles.box, small && styles.small, !!frame.error && field.wrong, disabled && field.locked]}
           ArrowDownIconComponent={Arrow}
           ArrowUpIconComponent={Arrow}
+          arrowIconContainerStyle={styles.arrow}
           modalTitle={frame.label}
           modalTitleStyle={styles.title}
           modalAnimationType={Platform.OS === 'web' ? 'none' : 'slide'}
@@ -131,7 +132,8 @@ export function SelectField<Values extends FieldValues, Output>(props: Bound<Sel
 
 const useStyles = makeStyles((colors) => ({
   box: { paddingVertical: 6 },
-  small: { minHeight: TOUCH, gap: 0, paddingHorizontal: 12, borderWidth: 1 },
+  arrow: { marginLeft: 0 },
+  small: { minHeight: TOUCH, gap: 0, paddingLeft: 12, paddingRight: 8, borderWidth: 1 },
   smallText: { fontSize: 14, fontWeight: '600' },
   sheet: { flex: 1, backgroundColor: colors.page },
   head: { borderBottomColor: colors.border },
