@@ -71,7 +71,10 @@ export async function openOffline(ports: Ports, { drives, ...owner }: OfflineUse
     },
 
     /** Stops all traffic, so that nothing goes out under the next user's token. */
-    close: () => closing.abort(),
+    close(): void {
+      closing.abort();
+      store.outbox.save().catch(() => undefined);
+    },
   };
 }
 

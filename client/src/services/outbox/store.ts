@@ -64,6 +64,8 @@ function rowSlice<T extends Row>(name: string, storage: KeyValueStorage, owner: 
     serialize: false,
     deserialize: false,
     timeout: 0,
+    // Acknowledgements share a write, since one that a kill loses only causes a resend. `save` never waits for this.
+    throttle: name === 'outbox' ? 500 : 0,
     stateReconciler: ({ rows }) => ({ rows: order ? [...rows].sort(order) : rows }),
   };
   return { engine, changed, reducer: persistReducer(config, reducer) };
