@@ -62,6 +62,7 @@ function pendingCarriage(events: BatchFact[]): Carriage | null {
   let pending: Carriage | null = null;
   for (const { type, carriage } of events) {
     if (type === 'scheduled') pending = carriage;
+    else if (type === 'cancelled') pending = null;
     else if ((type === 'skipped' || type === 'unscheduled') && carriage?.stopId === pending?.stopId) pending = null;
   }
   return pending;

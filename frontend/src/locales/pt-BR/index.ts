@@ -3,8 +3,19 @@ import { app } from './app';
 import { driver } from './driver';
 import { manifests } from './manifests';
 import { planning } from './planning';
+import { receipts } from './receipts';
 import { records } from './records';
 import { regulations } from './regulations';
 import { site } from './site';
 
-export const ptBR = { ...accounts, ...app, ...driver, ...manifests, ...planning, ...records, ...regulations, ...site };
+export const ptBR = {
+  ...accounts,
+  ...app,
+  ...driver,
+  ...manifests,
+  ...planning,
+  ...receipts,
+  ...records,
+  ...regulations,
+  ...site,
+};

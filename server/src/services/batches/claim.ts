@@ -3,7 +3,11 @@ import { findRows, getRow } from '../../models/rows';
 import type { Tx } from '../write';
 import { createBatch } from './settle';
 
-const hasEvidence = (batch: BatchRow) => batch.qtyCollected !== null || batch.qtyReceived !== null;
+export const hasEvidence = (batch: BatchRow) => batch.qtyCollected !== null || batch.qtyReceived !== null;
+
+/** The facility has weighed in this stop's batch, but no collection of it has come. */
+export const isOnlyReceived = (batch: BatchRow, stop: StopRow) =>
+  batch.stopId === stop.id && batch.qtyCollected === null && batch.qtyReceived !== null;
 
 /**
  * The batch that evidence from this stop belongs to. That is the request's own, unless another truck has

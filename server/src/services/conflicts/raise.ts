@@ -2,7 +2,7 @@ import { phrase, type ConflictKind, type PhraseValues } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import { toJson } from '../../db/tables/columns';
 import type { StopRow } from '../../db/tables/records';
-import { insertRows } from '../../models/rows';
+import { getRow, insertRows } from '../../models/rows';
 import { notify } from '../notify';
 import { announce, type Tx } from '../write';
 
@@ -18,6 +18,10 @@ const CLASHES = {
   route_changed: [
     'route_changed',
     '{{name}} collected at {{site}} with the date, vehicle and facility that the phone showed before the route was changed',
+  ],
+  received_elsewhere: [
+    'route_changed',
+    'The batch from {{site}} was signed over for one facility and received at another. Void its manifest, so that the parties sign a replacement',
   ],
   collected_twice: [
     'collected_twice',
@@ -44,7 +48,8 @@ interface Subject {
   stop: StopRow;
   batchId: string;
   eventId?: string;
-  site: string;
+  /** Its name as the actor was shown it, if that may differ from today's. */
+  site?: string;
 }
 
 /** What happened on the ground has been kept. This asks an admin to look at how it differs from the plan. */
@@ -55,7 +60,8 @@ export async function raiseConflict(
   values: PhraseValues = {},
 ): Promise<void> {
   const [kind, template] = CLASHES[clash];
-  const words = phrase(template, { name: tx.caller.name, site, ...values });
+  const siteName = site ?? (await getRow(tx.db, 'sites', stop.siteId)).name;
+  const words = phrase(template, { name: tx.caller.name, site: siteName, ...values });
   const id = newId();
   const about = { routeId: stop.routeId, stopId: stop.id, batchId, eventId: eventId ?? null };
   await insertRows(tx.db, 'conflicts', [

@@ -1,18 +1,16 @@
 import { inEnglish, type Conflict, type ConflictKind } from '@waste/core';
 import type { Call, Reply } from '../../context';
 import { fromJson, toJson } from '../../db/tables/columns';
-import type { BatchRow, ConflictRow } from '../../db/tables/records';
+import type { ConflictRow } from '../../db/tables/records';
 import { found, invalid, wrongState } from '../../errors';
 import { pageOfConflicts } from '../../models/conflicts';
 import { mapPage } from '../../models/paging';
-import { findRows, getRow, saveChanges, updateRows } from '../../models/rows';
+import { getRow, saveChanges } from '../../models/rows';
 import { findInScope } from '../../models/scope';
-import type { NewEvent } from '../batches/events';
-import { stateOf } from '../batches/settle';
-import { addCorrection, decide, standingValues } from '../manifests/corrections';
-import { recordOutcome } from '../receiving/outcome';
+import { hasEvidence } from '../batches/claim';
 import { withdrawPendingStop } from '../routes/stops';
 import { announce, write, type Tx } from '../write';
+import { chooseReceipt, setAsideReceipts } from './receipts';
 
 const KEEP_COLLECTION: Conflict['choices'] = [{ value: 'keep', label: 'Keep the collection' }];
 
@@ -53,72 +51,12 @@ export async function listConflicts({ context, caller, query }: Call<'listConfli
   return mapPage(await pageOfConflicts(context.db, caller, query), toConflict);
 }
 
-const setAside = (batch: BatchRow, receiptId: string, note: string): NewEvent => ({
-  batch,
-  type: 'set_aside',
-  note,
-  details: { receiptId },
-});
-
-/** A closed manifest is never edited, so there the second weight stands as an accepted correction. */
-async function chooseReceipt(tx: Tx, batch: BatchRow, secondId: string, replace: boolean, note: string): Promise<void> {
-  const manifest = batch.manifestId ? await getRow(tx.db, 'manifests', batch.manifestId) : null;
-  const second = await getRow(tx.db, 'events', secondId);
-  const { qty = '', unit, signatureId = null } = fromJson(second.details);
-  const events = await findRows(tx.db, 'events', { batchId: batch.id }, 'position');
-  if (events.some((event) => event.type === 'set_aside' && fromJson(event.details).receiptId === secondId)) {
-    if (replace) throw wrongState('already_set_aside', 'Another weight has already been chosen for this batch');
-    return;
-  }
-
-  if (replace && manifest?.status !== 'closed') {
-    const earlier = events.filter((event) => event.type === 'received' && event.position < second.position);
-    await updateRows(
-      tx.db,
-      'lines',
-      { stopId: found(batch.stopId), batchId: batch.id, active: 1 },
-      { receiverSignatureId: signatureId },
-    );
-    return recordOutcome(
-      tx,
-      earlier.map((event) => setAside(batch, event.id, note)),
-    );
-  }
-  if (replace && manifest && standingValues(stateOf(batch)).qtyReceived !== qty) {
-    if (unit !== batch.unitReceived)
-      throw wrongState(
-        'units_differ',
-        'The two weights have different units. Keep the first, and ask the facility for a correction',
-      );
-    const given = {
-      field: 'qtyReceived',
-      newValue: qty,
-      reason: note || 'A second weighing stands',
-      authorId: second.actorId,
-      authorName: second.actorName,
-    } as const;
-    await decide(tx, await addCorrection(tx, manifest, batch, given), true);
-  }
-  await recordOutcome(tx, [setAside(await getRow(tx.db, 'batches', batch.id), secondId, note)]);
-}
-
 async function apply(tx: Tx, conflict: ConflictRow, replace: boolean, note: string): Promise<void> {
   const batch = await getRow(tx.db, 'batches', found(conflict.batchId));
   if (conflict.kind === 'receipt_differs') return chooseReceipt(tx, batch, found(conflict.eventId), replace, note);
-  if (replace) {
-    if (batch.qtyCollected !== null)
-      throw wrongState('since_collected', "The driver's collection has arrived since, so the receipt stands");
-    const receipts = (await findRows(tx.db, 'events', { batchId: batch.id })).filter(
-      (event) => event.type === 'received',
-    );
-    return recordOutcome(
-      tx,
-      receipts.map((event) => setAside(batch, event.id, note)),
-    );
-  }
+  if (replace) return setAsideReceipts(tx, batch, note);
   // The waste has gone, so no other truck should call for it.
-  if (conflict.kind !== 'stop_unseen' && (batch.qtyCollected ?? batch.qtyReceived) !== null)
-    await withdrawPendingStop(tx, batch.requestId);
+  if (conflict.kind !== 'stop_unseen' && hasEvidence(batch)) await withdrawPendingStop(tx, batch.requestId);
 }
 
 export const resolveConflict = (call: Call<'resolveConflict'>): Reply<'resolveConflict'> =>

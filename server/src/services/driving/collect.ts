@@ -52,9 +52,14 @@ interface Found {
   isSecond: boolean;
 }
 
+/** The truck went to the route's new facility before the phone, which showed the old one, sent its records. */
+const isReceivedElsewhere = (batch: BatchRow, version: RouteVersionRow) =>
+  batch.qtyReceived !== null && batch.facilityId !== version.facilityId;
+
 /** How this collection differs from what the office last planned, if it does. */
 function clashOf(tx: Tx, { stop, route, version, batch, isSecond }: Found): Clash | null {
   if (isSecond) return 'collected_twice';
+  if (isReceivedElsewhere(batch, version)) return 'received_elsewhere';
   const movedOn = batch.status === 'cancelled' || (batch.status === 'scheduled' && batch.stopId !== stop.id);
   if (stop.removedInVersion !== null || movedOn) return 'stop_removed';
   if (route.driverId !== version.driverId) return 'driver_changed';
@@ -107,7 +112,8 @@ export const collectStop = (call: Call<'collectStop'>): Reply<'collectStop'> =>
       });
     const signatures = {
       generatorSignatureId: signature.id,
-      receiverSignatureId: stateOf(carried).receipt?.signatureId ?? null,
+      // One facility's signature must not close a manifest that names another.
+      receiverSignatureId: isReceivedElsewhere(batch, version) ? null : (stateOf(carried).receipt?.signatureId ?? null),
     };
     const manifestId = await putOnManifest(tx, stop, version, parties, carried, signatures);
     await settleManifests(tx, [manifestId]);

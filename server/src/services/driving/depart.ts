@@ -4,6 +4,7 @@ import type { Call, Reply } from '../../context';
 import { fromJson, toJson } from '../../db/tables/columns';
 import type { BatchRow, DepartureRow, RouteRow } from '../../db/tables/records';
 import { findRow, findRows, getRow } from '../../models/rows';
+import { isOnlyReceived } from '../batches/claim';
 import { timeFlags, type NewEvent } from '../batches/events';
 import { recordEvents } from '../batches/settle';
 import { raiseConflict } from '../conflicts/raise';
@@ -48,12 +49,11 @@ async function reopenUnseenStops(tx: Tx, { route, version }: ShownRoute): Promis
   const unseen = (await findRows(tx.db, 'stops', { routeId: route.id })).filter(
     (stop) => isLive(stop) && stop.addedInVersion > version.version,
   );
-  for (const stop of unseen)
-    await raiseConflict(tx, 'stop_unseen', {
-      stop,
-      batchId: stop.batchId,
-      site: (await getRow(tx.db, 'sites', stop.siteId)).name,
-    });
+  for (const stop of unseen) {
+    // A request that the facility has received does not reopen, and its removal raises a conflict of its own.
+    if (!isOnlyReceived(await getRow(tx.db, 'batches', stop.batchId), stop))
+      await raiseConflict(tx, 'stop_unseen', { stop, batchId: stop.batchId });
+  }
   return unseen.length > 0 ? withdrawStops(tx, route, unseen) : route;
 }
 

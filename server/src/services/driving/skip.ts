@@ -3,6 +3,7 @@ import type { Call, Reply } from '../../context';
 import { found, wrongState } from '../../errors';
 import { readStop } from '../../models/pickups';
 import { deleteRows, findRow, getRow, saveChanges } from '../../models/rows';
+import { isOnlyReceived } from '../batches/claim';
 import { timeFlags } from '../batches/events';
 import { recordEvents } from '../batches/settle';
 import { raiseConflict } from '../conflicts/raise';
@@ -40,9 +41,7 @@ export const skipStop = (call: Call<'skipStop'>): Reply<'skipStop'> =>
     await settleRoute(tx, route);
 
     const view = await readStop(tx.db, stop.id);
-    if (batch.stopId === stop.id && batch.qtyCollected === null && batch.qtyReceived !== null) {
-      await raiseConflict(tx, 'receipt_not_collected', { stop, batchId: batch.id, site: view.siteName });
-    }
+    if (isOnlyReceived(batch, stop)) await raiseConflict(tx, 'receipt_not_collected', { stop, batchId: batch.id });
     const words = phrase('{{waste}} was not collected at {{site}}: {{reason}}', {
       waste: view.wasteName,
       site: view.siteName,

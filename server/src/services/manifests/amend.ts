@@ -1,14 +1,25 @@
-import { fieldsOf, fieldValue, isFinal, phrase, rulesFor, type Addition } from '@waste/core';
+import {
+  fieldsOf,
+  fieldValue,
+  isFinal,
+  isFinished,
+  phrase,
+  rulesFor,
+  type Addition,
+  type ManifestLine,
+  type Profile,
+} from '@waste/core';
 import { v7 as newId } from 'uuid';
 import type { Call, Reply } from '../../context';
 import { toJson } from '../../db/tables/columns';
 import type { ManifestRow } from '../../db/tables/records';
 import { found, invalid, wrongState } from '../../errors';
 import { findManifest } from '../../models/manifests';
-import { getRow, insertRows, saveChanges, updateRows } from '../../models/rows';
+import { findRows, getRow, insertRows, saveChanges, updateRows } from '../../models/rows';
 import { readersOf } from '../batches/settle';
 import { distinct } from '../lists';
 import { notify, type Audience, type Notice } from '../notify';
+import { treatmentCodeError } from '../receiving/outcome';
 import { announce, write, type Tx } from '../write';
 import { carryAdditions, recordAdditions } from './additions';
 import { loadManifest, type LoadedManifest } from './content';
@@ -31,16 +42,27 @@ async function loadOpen(tx: Tx, id: string): Promise<LoadedManifest> {
 const detailOf = async (tx: Tx, id: string) =>
   manifestDetail(tx.context, await getRow(tx.db, 'manifests', id), tx.caller, tx.db);
 
+/** An addition covers what the operator enters, so it waits until they have finished, and is checked as theirs is. */
+function checkFacilityFields(rules: Profile, line: ManifestLine, given: Record<string, string>): void {
+  const theirs = fieldsOf(rules, 'line').find(({ key, enteredBy }) => enteredBy === 'disposal' && key in given);
+  if (theirs && !isFinished(line.status))
+    throw wrongState('not_finished', phrase('{{field}} is for the facility to enter first', { field: theirs.label }));
+  const problem = given.treatmentCode && treatmentCodeError(rules, line.treatment ?? '', given.treatmentCode);
+  if (problem) throw invalid({ 'fields.treatmentCode': problem });
+}
+
 export const fillManifest = (call: Call<'fillManifest'>): Reply<'fillManifest'> =>
   write(call, async (tx) => {
     const { batchId } = call.body;
     const { row, lines, content } = await loadOpen(tx, call.id);
-    const holder = batchId ? content.lines.find((line) => line.batchId === batchId) : { fields: content.fields };
-    if (!holder) throw invalid({ batchId: 'This batch is not on the manifest' });
+    const line = content.lines.find((candidate) => candidate.batchId === batchId);
+    if (batchId && !line) throw invalid({ batchId: 'This batch is not on the manifest' });
+    const holder = line ?? { fields: content.fields };
     const owner = batchId ? 'line' : 'manifest';
     const rules = rulesFor(content.organization, content.profileVersion);
     const given = checkFields(rules, owner, call.body.fields, 'fields.');
     if (Object.keys(given).length === 0) throw invalid({ fields: 'Fill in at least one field' });
+    if (line) checkFacilityFields(rules, line, given);
 
     const additions = fieldsOf(rules, owner).flatMap(({ key, label }): Addition[] => {
       const value = given[key];
@@ -58,21 +80,26 @@ export const fillManifest = (call: Call<'fillManifest'>): Reply<'fillManifest'> 
     return detailOf(tx, row.id);
   });
 
+/** If all its batches were received at another facility, it names that one, and so takes no further collections. */
+async function openReplacement(tx: Tx, row: ManifestRow, batchIds: string[]): Promise<ManifestRow> {
+  const draft = await openDraft(tx, row, row.id);
+  const batches = await findRows(tx.db, 'batches', { id: batchIds });
+  const [facilityId, another] = distinct(batches.map((batch) => batch.facilityId));
+  if (another || facilityId === row.facilityId) return draft;
+  return saveChanges(tx.db, 'manifests', draft, { facilityId, extendable: 0 });
+}
+
 /** A draft with the same batches and no signatures. Collections that are still to come will join it. */
-async function replace(tx: Tx, { row, lines }: LoadedManifest): Promise<ManifestRow> {
-  const replacement = await openDraft(tx, row, row.id);
+async function replace(tx: Tx, { row, lines, content }: LoadedManifest): Promise<ManifestRow> {
+  const batchIds = content.lines.map((line) => line.batchId);
+  const replacement = await openReplacement(tx, row, batchIds);
   const collected = lines.filter((line) => line.batchId);
   await insertRows(
     tx.db,
     'lines',
     collected.map((line) => ({ ...line, ...UNSIGNED, id: newId(), manifestId: replacement.id })),
   );
-  await updateRows(
-    tx.db,
-    'batches',
-    { id: distinct(collected.map((line) => line.batchId)) },
-    { manifestId: replacement.id },
-  );
+  await updateRows(tx.db, 'batches', { id: batchIds }, { manifestId: replacement.id });
   await carryAdditions(tx, row, replacement, ({ owner }) => owner === 'line' || owner === 'manifest');
   await settleManifests(tx, [replacement.id]);
 
@@ -80,7 +107,7 @@ async function replace(tx: Tx, { row, lines }: LoadedManifest): Promise<Manifest
     manifest: row.number ?? row.generatorName,
   });
   const signers: Audience[] = [{ id: row.driverId }, { generatorId: row.generatorId }];
-  if (lines.some((line) => line.receiverSignatureId)) signers.push({ facilityId: row.facilityId });
+  if (content.lines.some((line) => line.qtyReceived !== null)) signers.push({ facilityId: replacement.facilityId });
   await notify(
     tx,
     ...signers.map((to): Notice => ({ to, kind: 'sign_again', words, about: ['manifests', replacement.id] })),

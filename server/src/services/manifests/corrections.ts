@@ -5,9 +5,7 @@ import {
   quantity,
   rulesFor,
   treatment,
-  type BatchState,
   type CorrectableField,
-  type Profile,
 } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import * as z from 'zod';
@@ -33,29 +31,33 @@ const FORMATS: Record<CorrectableField, z.ZodType<string>> = {
   treatmentCode: z.string().toUpperCase(),
 };
 
-/** A batch's correctable fields, with earlier corrections applied. */
-export function standingValues({
-  collection,
-  receipt,
-  rejection,
-  treatment,
-  corrected,
-}: BatchState): Record<CorrectableField, string> {
-  const entered = {
-    qtyCollected: collection?.qty ?? '',
-    qtyReceived: receipt?.qty ?? '',
-    qtyRejected: rejection?.qty ?? '0',
+/**
+ * A corrected line must pass the checks that its receipt passed, under its manifest's rules.
+ * Returns the value that the correction would replace: the manifest's, or that of an earlier correction.
+ */
+async function checkCorrection(
+  tx: Tx,
+  manifest: ManifestRow,
+  batch: BatchRow,
+  { field, newValue }: Pick<CorrectionRow, 'field' | 'newValue'>,
+): Promise<string> {
+  const { content } = await loadManifest(tx.db, tx.org, manifest);
+  const line = found(content.lines.find(({ batchId }) => batchId === batch.id));
+  const standing = {
+    qtyCollected: line.qtyCollected,
+    qtyReceived: line.qtyReceived ?? '',
+    qtyRejected: line.qtyRejected ?? '0',
+    treatment: line.treatment ?? '',
+    treatmentCode: line.treatmentCode ?? '',
+    ...stateOf(batch).corrected,
   };
-  return { ...entered, treatment: treatment?.method ?? '', treatmentCode: treatment?.code ?? '', ...corrected };
-}
-
-/** A corrected line must pass the checks that its receipt passed. */
-function checkCorrected(rules: Profile, batch: BatchRow, field: CorrectableField, newValue: string): void {
-  const line = { ...standingValues(stateOf(batch)), [field]: newValue };
-  if (compareQuantities(line.qtyRejected, line.qtyReceived) > 0)
+  const corrected = { ...standing, [field]: newValue };
+  if (compareQuantities(corrected.qtyRejected, corrected.qtyReceived) > 0)
     throw invalid({ newValue: 'More cannot be rejected than was received' });
-  const problem = field === 'treatmentCode' && treatmentCodeError(rules, line.treatment, newValue);
+  const rules = rulesFor(content.organization, content.profileVersion);
+  const problem = field === 'treatmentCode' && treatmentCodeError(rules, corrected.treatment, newValue);
   if (problem) throw invalid({ newValue: problem });
+  return standing[field];
 }
 
 async function countPending(tx: Tx, manifest: ManifestRow, change: 1 | -1): Promise<void> {
@@ -69,9 +71,7 @@ export async function addCorrection(
   batch: BatchRow,
   given: Pick<CorrectionRow, 'field' | 'newValue' | 'reason' | 'authorId' | 'authorName'>,
 ): Promise<CorrectionRow> {
-  const { content } = await loadManifest(tx.db, tx.org, manifest);
-  checkCorrected(rulesFor(content.organization, content.profileVersion), batch, given.field, given.newValue);
-  const oldValue = standingValues(stateOf(batch))[given.field];
+  const oldValue = await checkCorrection(tx, manifest, batch, given);
   if (oldValue === given.newValue) throw invalid({ newValue: 'This is the value that it has now' });
   const correction: CorrectionRow = {
     id: newId(),
@@ -97,7 +97,7 @@ export async function decide(tx: Tx, correction: CorrectionRow, accept: boolean)
     const { field, oldValue, newValue, reason } = correction;
     const batch = await getRow(tx.db, 'batches', correction.batchId);
     // Another correction of this line may have been accepted since.
-    checkCorrected(rulesFor(tx.org), batch, field, newValue);
+    await checkCorrection(tx, manifest, batch, correction);
     const unit = field === 'qtyCollected' ? batch.unit : (batch.unitReceived ?? batch.unit);
     await recordEvents(tx, [
       { batch, type: 'corrected', note: reason, details: { correction: { field, oldValue, newValue }, unit } },

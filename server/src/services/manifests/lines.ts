@@ -141,6 +141,12 @@ export async function putOnManifest(
   return manifestId;
 }
 
+/** Puts a receipt's signature on its batch's line, if the batch is on a manifest yet. */
+export async function attachReceiverSignature(tx: Tx, batch: BatchRow, receiverSignatureId: string): Promise<void> {
+  if (batch.manifestId)
+    await updateRows(tx.db, 'lines', { manifestId: batch.manifestId, batchId: batch.id }, { receiverSignatureId });
+}
+
 /** Moves the lines that a transporter's signature does not name to a draft of their own, and returns that draft's id. */
 export async function keepOnly(tx: Tx, manifestId: string, named: LineRow[]): Promise<string[]> {
   const kept = new Set(named.map((line) => line.id));

@@ -3,7 +3,7 @@ import type { BatchRow } from '../../db/tables/records';
 import { invalid } from '../../errors';
 import { getRow } from '../../models/rows';
 import type { NewEvent } from '../batches/events';
-import { recordEvents } from '../batches/settle';
+import { recordEvents, stateOf } from '../batches/settle';
 import { distinct } from '../lists';
 import { settleManifests } from '../manifests/settle';
 import { notify, type Notice } from '../notify';
@@ -74,9 +74,9 @@ export function outcomeEvents(
   return distinct([rejected, disposed]);
 }
 
-async function rejectionNotices(tx: Tx, events: NewEvent[]): Promise<Notice[]> {
+async function rejectionNotices(tx: Tx, rejections: NewEvent[]): Promise<Notice[]> {
   const notices: Notice[] = [];
-  for (const { batch, note } of events.filter((event) => event.type === 'rejected')) {
+  for (const { batch, note } of rejections) {
     const [site, waste] = [
       await getRow(tx.db, 'sites', batch.siteId),
       await getRow(tx.db, 'wasteTypes', batch.wasteTypeId),
@@ -104,5 +104,8 @@ export async function recordOutcome(tx: Tx, events: NewEvent[]): Promise<void> {
     ...batches.map((batch) => batch.routeId),
   ]))
     await settleRoute(tx, routeId);
-  await notify(tx, ...(await rejectionNotices(tx, events)));
+  // The rejection on a second receipt is no news while the first receipt stands.
+  const standing = new Set(batches.map((batch) => stateOf(batch).receipt?.eventId));
+  const rejections = events.filter((event) => event.type === 'rejected' && standing.has(event.details?.receiptId));
+  await notify(tx, ...(await rejectionNotices(tx, rejections)));
 }

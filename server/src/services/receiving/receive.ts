@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Call, Reply } from '../../context';
 import type { BatchRow, StopRow } from '../../db/tables/records';
 import { ApiError, found, invalid, notFound, wrongState } from '../../errors';
-import { findRows, saveChanges, updateRows } from '../../models/rows';
+import { findRows, saveChanges } from '../../models/rows';
 import { claimBatch } from '../batches/claim';
 import { timeFlags, type NewEvent } from '../batches/events';
 import { stateOf } from '../batches/settle';
@@ -11,6 +11,7 @@ import { raiseConflict } from '../conflicts/raise';
 import { loadHistory } from '../history';
 import { byId, entry } from '../lists';
 import { checkLineFields } from '../manifests/fields';
+import { attachReceiverSignature } from '../manifests/lines';
 import { isLive } from '../routes/stops';
 import { carriageOf } from '../routes/versions';
 import { recordSignature } from '../signatures/record';
@@ -162,13 +163,7 @@ export const receiveLoad = (call: Call<'receiveLoad'>): Reply<'receiveLoad'> =>
           second: `${qty} ${unit}`,
         });
       else if (batch.qtyCollected === null && !isLive(stop)) await raiseConflict(tx, 'receipt_not_collected', subject);
-      else
-        await updateRows(
-          tx.db,
-          'lines',
-          { stopId: stop.id, batchId: batch.id, active: 1 },
-          { receiverSignatureId: signature.id },
-        );
+      else await attachReceiverSignature(tx, batch, signature.id);
     }
     await recordOutcome(tx, events);
     return found(await readLoad(tx.db, tx.caller, call.id));

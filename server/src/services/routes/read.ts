@@ -19,15 +19,22 @@ const DAYS_AHEAD = 7;
 /**
  * A route as its caller may see it. A driver sees the pending stops if it is theirs now, and the stops
  * that they collected themselves; one who has lost the route sees it as it last was theirs.
+ * An operator sees no stop whose waste went to another facility.
  */
 export async function readRoute(db: Db, caller: Caller, id: string): Promise<Route> {
   const head = await readRouteHead(db, id);
   const stops = await readStopsOfRoutes(db, [id]);
-  if (caller.role !== 'driver') return { ...head, stops };
+  if (caller.role === 'admin') return { ...head, stops };
 
-  const own = (await findRows(db, 'batches', { routeId: id })).filter(
-    (batch) => batch.driverId === caller.id && batch.qtyCollected !== null,
-  );
+  const batches = await findRows(db, 'batches', { routeId: id });
+  if (caller.role === 'disposal') {
+    const boundElsewhere = new Set(
+      batches.filter((batch) => batch.facilityId !== caller.facilityId).map(({ id }) => id),
+    );
+    return { ...head, stops: stops.filter((stop) => !boundElsewhere.has(stop.batchId)) };
+  }
+
+  const own = batches.filter((batch) => batch.driverId === caller.id && batch.qtyCollected !== null);
   const batchOfStop = new Map(own.map((batch) => [batch.stopId, batch.id]));
   const theirs = stops
     .filter((stop) => batchOfStop.has(stop.id) || (head.driverId === caller.id && stop.status !== 'collected'))

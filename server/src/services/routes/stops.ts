@@ -1,7 +1,9 @@
 import { phrase } from '@waste/core';
 import type { RouteRow, StopRow } from '../../db/tables/records';
 import { findRows, getRow, updateRows } from '../../models/rows';
+import { isOnlyReceived } from '../batches/claim';
 import { recordEvents } from '../batches/settle';
+import { raiseConflict } from '../conflicts/raise';
 import { byId, entry } from '../lists';
 import { notify, type Notice } from '../notify';
 import type { Tx } from '../write';
@@ -31,6 +33,8 @@ export async function removeStops(tx: Tx, route: RouteRow, stops: StopRow[]): Pr
       carriage: carriageOf(stop, { ...route, asOf: tx.seq }),
     })),
   );
+  for (const stop of stops.filter((stop) => isOnlyReceived(entry(batches, stop.batchId), stop)))
+    await raiseConflict(tx, 'receipt_not_collected', { stop, batchId: stop.batchId });
 }
 
 /** Removes stops in a new version of their route, and tells its driver. */

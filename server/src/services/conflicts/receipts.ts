@@ -1,0 +1,89 @@
+import { fromJson } from '../../db/tables/columns';
+import type { BatchRow, EventRow, ManifestRow } from '../../db/tables/records';
+import { found, wrongState } from '../../errors';
+import { findRows, getRow, updateRows } from '../../models/rows';
+import { hasEvidence } from '../batches/claim';
+import type { NewEvent } from '../batches/events';
+import { stateOf } from '../batches/settle';
+import { addCorrection, decide } from '../manifests/corrections';
+import { attachReceiverSignature } from '../manifests/lines';
+import { recordOutcome } from '../receiving/outcome';
+import { announce, type Tx } from '../write';
+
+const setAside = (batch: BatchRow, receiptId: string, note: string): NewEvent => ({
+  batch,
+  type: 'set_aside',
+  note,
+  details: { receiptId },
+});
+
+/** A closed manifest is never edited, so there the second weight stands as an accepted correction. */
+async function correctWeight(
+  tx: Tx,
+  manifest: ManifestRow,
+  batch: BatchRow,
+  second: EventRow,
+  note: string,
+): Promise<void> {
+  const { qty = '', unit } = fromJson(second.details);
+  if (unit !== batch.unitReceived)
+    throw wrongState(
+      'units_differ',
+      'The two weights have different units. Keep the first, and ask the facility for a correction',
+    );
+  if (qty === (stateOf(batch).corrected.qtyReceived ?? batch.qtyReceived)) return;
+  const correction = await addCorrection(tx, manifest, batch, {
+    field: 'qtyReceived',
+    newValue: qty,
+    reason: note || 'A second weighing stands',
+    authorId: second.actorId,
+    authorName: second.actorName,
+  });
+  await decide(tx, correction, true);
+}
+
+/** Decides between a batch's standing receipt and a second one. With `replace`, the second stands. */
+export async function chooseReceipt(
+  tx: Tx,
+  batch: BatchRow,
+  secondId: string,
+  replace: boolean,
+  note: string,
+): Promise<void> {
+  const manifest = batch.manifestId ? await getRow(tx.db, 'manifests', batch.manifestId) : null;
+  const second = await getRow(tx.db, 'events', secondId);
+  const events = await findRows(tx.db, 'events', { batchId: batch.id }, 'position');
+  if (events.some((event) => event.type === 'set_aside' && fromJson(event.details).receiptId === secondId)) {
+    if (replace) throw wrongState('already_set_aside', 'Another weight has already been chosen for this batch');
+    return;
+  }
+
+  if (replace && manifest?.status !== 'closed') {
+    const earlier = events.filter((event) => event.type === 'received' && event.position < second.position);
+    await attachReceiverSignature(tx, batch, found(fromJson(second.details).signatureId));
+    return recordOutcome(
+      tx,
+      earlier.map((event) => setAside(batch, event.id, note)),
+    );
+  }
+  if (replace && manifest) await correctWeight(tx, manifest, batch, second, note);
+  await recordOutcome(tx, [setAside(await getRow(tx.db, 'batches', batch.id), secondId, note)]);
+}
+
+/** Takes back the receipts of a batch that was never collected. */
+export async function setAsideReceipts(tx: Tx, batch: BatchRow, note: string): Promise<void> {
+  if (batch.qtyCollected !== null)
+    throw wrongState('since_collected', "The driver's collection has arrived since, so the receipt stands");
+  const receipts = await findRows(tx.db, 'events', { batchId: batch.id, type: 'received' });
+  const events = receipts.map((event) => setAside(batch, event.id, note));
+
+  // If another truck has this request's waste, nothing will ever come for this batch. The request follows that one.
+  const batches = await findRows(tx.db, 'batches', { requestId: batch.requestId }, 'id');
+  const carried = batches.find((other) => other.id !== batch.id && hasEvidence(other));
+  if (carried) {
+    await updateRows(tx.db, 'requests', { id: batch.requestId, batchId: batch.id }, { batchId: carried.id });
+    announce(tx, 'requests', batch.requestId, [`generator:${batch.generatorId}`]);
+    events.push({ batch, type: 'cancelled', note });
+  }
+  await recordOutcome(tx, events);
+}
