@@ -10,18 +10,26 @@ import { loadOf } from '../../services/today/progress';
 import { makeStyles } from '../../styles/theme';
 import { DeliveryTag } from './parts/DeliveryTag';
 import { RouteGone } from './parts/RouteGone';
+import { SignAgain } from './parts/SignAgain';
 import { SignedBy } from './parts/SignedBy';
 import { useDay, useWorkRoute } from './parts/useDay';
 import { amountOf, filledFields, wasteOf } from './parts/words';
 
 /** These are drawn as a card's heading or first lines. */
-const SHOWN_ABOVE = ['name', 'legalName', 'address', 'code', 'plate'];
+const SHOWN_ABOVE: Partial<Record<FieldOwner, string[]>> = {
+  organization: ['name'],
+  vehicle: ['plate'],
+  facility: ['name', 'address'],
+  generator: ['legalName'],
+  site: ['name', 'address'],
+  wasteType: ['name', 'code'],
+};
 
 /** The profile's filled fields of one record. */
 function RegulatedFacts({ owner, record }: { owner: FieldOwner; record: FieldHolder }) {
   const { t } = useTranslation();
   return filledFields(useDay().rules, owner, record, t)
-    .filter(({ key }) => !SHOWN_ABOVE.includes(key))
+    .filter(({ key }) => !SHOWN_ABOVE[owner]?.includes(key))
     .map(({ key, label, value }) => <Fact key={key} label={label} value={value} />);
 }
 
@@ -65,6 +73,7 @@ function PaperCard({ paper: { kind, number, stops, signatures } }: { paper: Pape
           <SignedBy key={signature.id} signature={signature} />
         ))}
         {stops.some((stop) => !stop.transporterSignatureId) && <Notice message={t('The driver has not signed yet.')} />}
+        <SignAgain stops={stops} />
       </View>
       <Text variant="caption">{t(kind.notice)}</Text>
     </Card>

@@ -4,6 +4,7 @@ import { Button, Card, IconLine, Notice, Row, StatusChip, Text, Tile } from '../
 import { useAppNavigation } from '../../../navigation/types';
 import type { WorkRoute } from '../../../services/today/overlay';
 import { carriedStops, loadOf, pendingStops } from '../../../services/today/progress';
+import { SignAgain } from '../parts/SignAgain';
 
 export function RouteSummary({ route, dayName }: { route: WorkRoute; dayName: string }) {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function RouteSummary({ route, dayName }: { route: WorkRoute; dayName: st
       {route.withdrawn && (
         <Notice message={t('The office has changed this route. What you recorded is kept, and will be sent.')} />
       )}
+      <SignAgain stops={carriedStops(route)} />
       {carriedStops(route).length > 0 && (
         <Button
           small
