@@ -1,6 +1,7 @@
 import { profileCompany } from '../server/test/documents/companies';
 import { pdfText, unzip } from '../server/test/documents/reading';
 import { signedBy } from '../server/test/support/company';
+import { allSent, signAsTransporter } from './support/driver';
 import { expect, pick, test } from './support/fixtures';
 import {
   button,
@@ -169,6 +170,42 @@ test("a driver takes the generator's signature on a replacement, then gives thei
   await confirmDialog(page, 'Sign');
   await expect(heading(page, /-000002$/)).toBeVisible();
   await expect(page.getByRole('img', { name: 'Signature of Sam Storekeeper' })).toBeVisible();
+});
+
+test("after a void, the driver's Today asks for both signatures again", async ({ company, openApp }) => {
+  const { manifest } = await company.carry('issued');
+  await company.admin.post(`/manifests/${manifest.id}/void`, { reason: 'Wrong signer' });
+  const page = await openApp(company.driver);
+  await signAsTransporter(page);
+  await allSent(page);
+
+  await button(page, 'Open the manifest').click();
+  await button(page, "Take the generator's signature").click();
+  await textbox(page, "Signer's name").fill('Sam Storekeeper');
+  await drawSignature(page, "Generator's signature");
+  await confirmDialog(page, 'Sign');
+  await expect(heading(page, /-000002$/)).toBeVisible();
+  await phone.goTo(page, 'Today');
+  await expect(button(page, 'Head to facility')).toBeVisible();
+  await expect(button(page, 'Open the manifest')).toHaveCount(0);
+});
+
+test("a missing Setup field's link opens that field, and saving returns to the issued manifest", async ({
+  company,
+  openSite,
+}) => {
+  await company.admin.patch('/organization', {
+    customFields: [{ owner: 'site', key: 'costCentre', label: 'Cost centre' }],
+    requiredFields: [{ owner: 'site', key: 'costCentre', from: 'issue' }],
+  });
+  const { manifest } = await company.carry('issued');
+  const page = await openSite(company.admin, `/manifests/${manifest.id}`);
+  await page.getByRole('link', { name: /^Cost centre/ }).click();
+  await expect(textbox(page, 'Cost centre')).toBeFocused();
+  await expect(textbox(page, 'Cost centre')).toBeInViewport();
+  await page.keyboard.type('CC-7');
+  await button(page, 'Save').click();
+  await expect(heading(page, /^NH-\d{4}-000001$/)).toBeVisible();
 });
 
 test('filters live in the address, and the register and audit pack follow them', async ({ company, openSite }) => {

@@ -180,6 +180,7 @@ export function manifestView(setting: ManifestSetting) {
     ],
     missing: manifest.missingFields.map((field) => ({
       key: `${field.owner}/${field.ownerId}/${field.field}`,
+      field: field.field,
       label: t(field.label),
       ownerName: field.ownerName,
       place: fillPlace(field, setting),

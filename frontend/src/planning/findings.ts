@@ -40,6 +40,7 @@ export function useFindings(plan: Args<'checkRoute'> | null) {
   return {
     missing: missingFields.slice(0, MOST_LISTED).map((field) => ({
       key: `${field.ownerId} ${field.field}`,
+      field: field.field,
       problem: t('Missing: {{field}}', { field: t(field.label) }),
       owner: `${ownerLabels(t)[field.owner]}: ${field.ownerName}`,
       place: placeOf(field),

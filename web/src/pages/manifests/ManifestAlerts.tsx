@@ -7,11 +7,11 @@ import { Link } from 'react-router';
 import { ActionButton } from './ActionDialog';
 import { SEVERITY } from './parts';
 
-function FillButton({ label, place }: { label: string; place: FillPlace }) {
+function FillButton({ label, place, field }: { label: string; place: FillPlace; field: string }) {
   const look = { size: 'small', variant: 'text', color: 'inherit', endIcon: <FiEdit3 />, children: label } as const;
   if (place.kind === 'here') return <ActionButton action={place.action} {...look} />;
-  const to = place.kind === 'setup' ? `${setupLists[place.list].list.path}?edit=${place.id}` : '/organization';
-  return <Button component={Link} to={`/settings${to}`} {...look} />;
+  const to = place.kind === 'setup' ? `${setupLists[place.list].list.path}/${place.id}` : '/organization';
+  return <Button component={Link} to={`/settings${to}?field=${field}`} {...look} />;
 }
 
 /** What the reader should know before the record itself. */
@@ -34,9 +34,9 @@ export function ManifestAlerts({ view }: { view: ManifestView }) {
           <AlertTitle>{t('Missing fields')}</AlertTitle>
           {view.missingIntro}
           <ul style={{ margin: '4px 0 0', paddingLeft: 18 }}>
-            {view.missing.map(({ key, label, ownerName, place }) => {
+            {view.missing.map(({ key, field, label, ownerName, place }) => {
               const words = `${label} · ${ownerName}`;
-              return <li key={key}>{place ? <FillButton label={words} place={place} /> : words}</li>;
+              return <li key={key}>{place ? <FillButton label={words} place={place} field={field} /> : words}</li>;
             })}
           </ul>
         </Alert>

@@ -23,8 +23,15 @@ function Lines({ lines, children }: { lines: string[]; children?: ReactNode }) {
   );
 }
 
+interface FillInProps {
+  place: FieldPlace;
+  field: string;
+  label: string;
+  onStop: (id: string) => void;
+}
+
 /** Setup opens in a tab of its own, so the plan stays as it is, and the block clears once the field is saved. */
-function FillIn({ place, label, onStop }: { place: FieldPlace; label: string; onStop: (id: string) => void }) {
+function FillIn({ place, field, label, onStop }: FillInProps) {
   const { t } = useTranslation();
   const lists = useSetupLists();
   const common = {
@@ -40,7 +47,7 @@ function FillIn({ place, label, onStop }: { place: FieldPlace; label: string; on
     );
   const href = place.in === 'setup' ? `/settings/${lists[place.list].slug}/${place.id}` : '/settings/organization';
   return (
-    <Link {...common} href={href} target="_blank">
+    <Link {...common} href={`${href}?field=${field}`} target="_blank">
       {t('Fill in')}
       <FiExternalLink aria-hidden />
     </Link>
@@ -78,14 +85,14 @@ export function PlanNotices({ planner, onStop }: { planner: Planner; onStop: (id
         <Alert severity="error" sx={{ '& .MuiAlert-message': { flex: 1 } }}>
           <AlertTitle>{t('This route cannot be saved yet')}</AlertTitle>
           <Lines lines={findings.blocks}>
-            {findings.missing.map(({ key, problem, owner, place }) => (
+            {findings.missing.map(({ key, field, problem, owner, place }) => (
               <Box key={key} component="li" sx={{ display: 'flex', justifyContent: 'space-between', gap: 2 }}>
                 <span>
                   <strong>{problem}</strong>
                   <br />
                   {owner}
                 </span>
-                <FillIn place={place} label={`${problem}, ${owner}`} onStop={onStop} />
+                <FillIn place={place} field={field} label={`${problem}, ${owner}`} onStop={onStop} />
               </Box>
             ))}
           </Lines>

@@ -1,8 +1,9 @@
 import { Box, Button, Typography } from '@mui/material';
 import type { RecordForm, SetupInput } from '@waste/frontend';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'react-router';
 import { CheckField, DateField, Form, SelectField, TextField } from '../../components/fields';
 import { PickerField } from '../../components/PickerField';
 import { QuantityField } from '../../components/QuantityField';
@@ -68,6 +69,16 @@ function Input({ control, input }: { control: Control; input: SetupInput }) {
 
 const stack = { display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2.25 };
 
+/** A link from a missing field names it, since it may lie far down a long form. */
+function useFocusOnLinkedField() {
+  const key = useSearchParams()[0].get('field');
+  useEffect(() => {
+    const [input] = key ? [key, `fields.${key}`].flatMap((name) => [...document.getElementsByName(name)]) : [];
+    input?.focus();
+    input?.scrollIntoView({ block: 'center' });
+  }, [key]);
+}
+
 interface Props {
   form: RecordForm;
   onSubmit: () => unknown;
@@ -78,6 +89,7 @@ interface Props {
 /** The form of a Setup record or of the organisation, with its button always in view. */
 export function RecordFields({ form, onSubmit, aside }: Props) {
   const { t } = useTranslation();
+  useFocusOnLinkedField();
   return (
     <Box
       sx={{
