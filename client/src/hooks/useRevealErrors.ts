@@ -4,7 +4,8 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from '
 /** A field calls it when it gains an error. */
 export const RevealContext = createContext<((field: View) => void) | null>(null);
 
-const MARGIN = 12;
+/** Clears the toast that reports the refusal. */
+const MARGIN = 64;
 
 /** Scrolls to the first wrong field, since a refused form whose error is out of sight looks as if nothing happened. */
 export function useRevealErrors(scrollView: RefObject<ScrollView | null>, frame: RefObject<View | null>) {

@@ -11,10 +11,10 @@ import { colors } from '../styles/theme';
 import { destinationsOf } from './navigation';
 
 const LOGO = {
-  flexShrink: 0,
-  width: 40,
+  minWidth: 40,
+  maxWidth: '100%',
   height: 40,
-  padding: 3,
+  padding: 4,
   borderRadius: 10,
   objectFit: 'contain',
   background: colors.card,

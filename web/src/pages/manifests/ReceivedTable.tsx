@@ -13,17 +13,18 @@ export function ReceivedTable({ list, empty }: { list: Rows<Batch>; empty?: { ti
   const { t, format } = wording;
   const rules = useRules();
   const about = (batch: Batch) => receivedBatchView(batch, rules, wording);
+  const hasActions = list.items?.some((batch) => about(batch).actions.length > 0);
 
   const columns: Column<Batch>[] = [
     { heading: t('Waste'), cell: (batch) => <TwoLines main={about(batch).title} detail={about(batch).origin} /> },
     {
       heading: t('Received'),
-      width: 150,
+      width: 165,
       cell: (batch) => <TwoLines main={about(batch).received} detail={format.dateTime(batch.updatedAt)} />,
     },
     {
       heading: t('Status'),
-      width: '20%',
+      width: hasActions ? '22%' : '34%',
       cell: (batch) => (
         <Marks marks={about(batch).marks}>
           <StatusChip status={batch.status} />
@@ -33,7 +34,7 @@ export function ReceivedTable({ list, empty }: { list: Rows<Batch>; empty?: { ti
     {
       heading: t('Actions'),
       hideHeading: true,
-      width: 335,
+      width: hasActions ? 325 : 120,
       align: 'right',
       cell: (batch) => (
         <Cluster end>

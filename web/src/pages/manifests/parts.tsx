@@ -49,7 +49,7 @@ export function RecordFacts({ facts }: { facts: ManifestFact[] }) {
       </>
     ),
   }));
-  return <Facts items={items} />;
+  return <Facts items={items} minColumnWidth={190} />;
 }
 
 interface SegmentsProps {

@@ -2,7 +2,7 @@ import { Button } from '@mui/material';
 import { ROUTE_STATUSES, STATUS_LABELS, type Route } from '@waste/core';
 import { routeProgress, useFormat, useRoutes, useSession } from '@waste/frontend';
 import { useTranslation } from 'react-i18next';
-import { FiMap, FiPlus } from 'react-icons/fi';
+import { FiMap, FiPlus, FiSmartphone } from 'react-icons/fi';
 import { Link } from 'react-router';
 import { DataTable, TwoLines, type Column } from '../../components/DataTable';
 import { FilterDate, FilterSelect } from '../../components/filters';
@@ -62,13 +62,18 @@ export default function RoutesPage() {
       {t('Plan a route')}
     </Button>
   );
+  const openApp = !isPlanner && (
+    <Button href="/app/" variant="outlined" startIcon={<FiSmartphone />}>
+      {t('Open in the app')}
+    </Button>
+  );
   const none = isPlanner ? t('Plan a route from the open requests.') : t('Routes planned for you will show here.');
   const empty = isFiltered
     ? { title: t('Nothing found'), action: <Button onClick={clear}>{t('Clear filters')}</Button> }
     : { icon: FiMap, title: t('No routes yet'), text: none };
 
   return (
-    <Page title={t('Routes')} intro={!isPlanner && t('Collections are recorded in the phone app.')}>
+    <Page title={t('Routes')} intro={!isPlanner && t('Collections are recorded in the phone app.')} actions={openApp}>
       <ListCard filters={filters} actions={plan}>
         <DataTable
           label={t('Routes')}
