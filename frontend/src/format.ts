@@ -10,6 +10,9 @@ function localeFor(language: string): string {
   return device.slice(0, 2) === language.slice(0, 2) ? device : language;
 }
 
+/** Densities leave grams on a truckload, and "1,136.152 kg" is easily misread. */
+const roundedLoad = (kg: string) => (Number(kg) < 100 ? kg : Number(kg).toFixed(1));
+
 const isDay = (value: unknown) => /^\d{4}-\d\d-\d\d$/.test(String(value)) && Date.parse(String(value)) > 0;
 
 export function createFormat(t: TFunction, language: string, timeZone?: string) {
@@ -36,7 +39,7 @@ export function createFormat(t: TFunction, language: string, timeZone?: string) 
     quantity,
     /** "800 kg + 200 L" when some of it has no known weight. */
     total: ({ kg, litres }: Total) =>
-      [(kg !== '0' || litres === '0') && quantity(kg, 'kg'), litres !== '0' && quantity(litres, 'L')]
+      [(kg !== '0' || litres === '0') && quantity(roundedLoad(kg), 'kg'), litres !== '0' && quantity(litres, 'L')]
         .filter(Boolean)
         .join(' + '),
     /** A plain `YYYY-MM-DD`. */
