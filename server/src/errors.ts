@@ -18,6 +18,14 @@ export const unauthorized = (message = 'Sign in again') => new ApiError(401, 'un
 export const forbidden = (message = 'Your role cannot do this') => new ApiError(403, 'forbidden', message);
 export const notFound = () => new ApiError(404, 'not_found', 'Not found');
 export const wrongState = (code: string, words: string | Phrase) => new ApiError(409, code, words);
+export const clientIdReused = () => wrongState('client_id_reused', 'This clientId was already used for something else');
+export const staleVersion = (words: string | Phrase = 'Someone else has changed this since you opened it') =>
+  wrongState('stale_version', words);
+export const alreadyCollected = () => wrongState('already_collected', 'You have already collected this stop');
+export const alreadyDecided = () => wrongState('already_decided', 'This has already been decided');
+
+/** For a field that names a record which is missing, archived or somebody else's. */
+export const NOT_LISTED = 'Choose one from the list';
 
 export function invalid(fields: Record<string, string>): ApiError {
   const [field = '', problem = ''] = Object.entries(fields)[0] ?? [];

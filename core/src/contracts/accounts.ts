@@ -28,7 +28,7 @@ export const firstSetupInput = z.object({
   organization: organizationInput,
   admin: z.object({ name: c.requiredText(80), email: c.email, password: newPassword }),
 });
-export const loginInput = z.object({
+const loginInput = z.object({
   email: c.email,
   password: z.string('Enter your password').min(1, 'Enter your password').max(200),
   orgId: c.id.optional(),
@@ -47,7 +47,7 @@ const usageInput = z.object({
   appVersion: c.text(40),
   platform: c.text(20),
 });
-export const usageRecord = z.object({
+const usageRecord = z.object({
   id: z.string(),
   kind: z.enum(['sign_in', 'screen']),
   name: z.string(),

@@ -7,11 +7,11 @@ import { pickupNames, pickupRequest } from './requests';
 export const photo = z.object({ id: z.string(), eventId: z.string(), takenAt: z.string() }).meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photo>;
 
-export const EVENT_FLAGS = ['clock_ahead', 'clock_behind', 'site_moved', 'on_behalf', 'imported'] as const;
+const EVENT_FLAGS = ['clock_ahead', 'clock_behind', 'site_moved', 'on_behalf', 'imported'] as const;
 export type EventFlag = (typeof EVENT_FLAGS)[number];
 
 /** What an event says beyond its type. Each type uses the keys that it needs. */
-export const eventDetails = z
+const eventDetails = z
   .object({
     /** Collected, received or rejected. */
     qty: z.string(),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import * as c from './common';
 import { endpoint } from './endpoint';
 
-export const CONFLICT_KINDS = [
+const CONFLICT_KINDS = [
   'stop_removed',
   'route_changed',
   'collected_twice',

@@ -17,7 +17,6 @@ export const verification = z.object({
   /** Whether the stored record still matches its hashes. */
   intact: z.boolean(),
 });
-export type Verification = z.infer<typeof verification>;
 
 /** Beside the format, the answers to `exportQuestions`. */
 export const exportQuery = z.object({

@@ -6,12 +6,12 @@ import { site, wasteType } from './setup';
 
 const NOT_IMPORTED = { id: true, orgId: true, version: true, createdAt: true } as const;
 
-export const importedSite = site.omit({ ...NOT_IMPORTED, generatorId: true }).extend({ generator: z.string() });
+const importedSite = site.omit({ ...NOT_IMPORTED, generatorId: true }).extend({ generator: z.string() });
 export type ImportedSite = z.infer<typeof importedSite>;
-export const importedWasteType = wasteType.omit(NOT_IMPORTED);
+const importedWasteType = wasteType.omit(NOT_IMPORTED);
 export type ImportedWasteType = z.infer<typeof importedWasteType>;
 
-export const importError = z
+const importError = z
   .object({
     /** As a spreadsheet numbers it. */
     row: z.int(),
@@ -23,7 +23,7 @@ export const importError = z
   .meta({ id: 'ImportError' });
 export type ImportError = z.infer<typeof importError>;
 
-export const IMPORT_ACTIONS = ['create', 'update', 'keep'] as const;
+const IMPORT_ACTIONS = ['create', 'update', 'keep'] as const;
 export type ImportAction = (typeof IMPORT_ACTIONS)[number];
 
 const outcome = z.object({

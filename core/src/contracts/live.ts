@@ -4,7 +4,7 @@ import * as c from './common';
 import { endpoint } from './endpoint';
 
 /** The `data` of a server-sent event. */
-export const liveMessage = z.object({ resource: z.enum(RESOURCES), id: z.string() });
+const liveMessage = z.object({ resource: z.enum(RESOURCES), id: z.string() });
 export type LiveMessage = z.infer<typeof liveMessage>;
 
 /** A stream sends a comment this often, so that proxies keep it open and a client can tell silence from a dead line. */
@@ -12,7 +12,7 @@ export const HEARTBEAT_MS = 15_000;
 /** On each server process. A further one is answered 429, and that client polls. */
 export const STREAMS_PER_USER = 20;
 
-export const NOTIFICATION_KINDS = [
+const NOTIFICATION_KINDS = [
   'route_planned',
   'route_changed',
   'scheduled',

@@ -36,7 +36,7 @@ export const manifest = z
   .meta({ id: 'Manifest' });
 export type Manifest = z.infer<typeof manifest>;
 
-export const manifestLine = z.object({
+const manifestLine = z.object({
   batchId: z.string(),
   status: z.enum(BATCH_STATUSES),
   site,
@@ -159,7 +159,7 @@ const cursor = z.string().regex(/^\d{4}-\d\d-\d\d_[0-9a-f-]{36}$/, 'This cursor 
 const reading = { method: 'get', access: ROLES, resources: ['manifests'] } as const;
 const writing = { method: 'post', access: ['admin'], resources: ['manifests', 'batches'] } as const;
 
-export const correctionInput = c.write.extend({
+const correctionInput = c.write.extend({
   batchId: c.id,
   field: z.enum(CORRECTABLE_FIELDS),
   newValue: z.union([c.requiredText(40), z.number()]),

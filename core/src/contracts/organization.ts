@@ -68,7 +68,7 @@ export const organization = regulatorySettings
   .meta({ id: 'Organization' });
 export type Organization = z.infer<typeof organization>;
 
-export const LOGO_BYTES = 5 * 1024 * 1024;
+const LOGO_BYTES = 5 * 1024 * 1024;
 
 export const organizationEndpoints = {
   getOrganization: endpoint({

@@ -5,7 +5,7 @@ import { endpoint, type Endpoint } from './endpoint';
 /** The version of the phone's stored records and of the file that it shares. A change of shape takes a new one. */
 export const OUTBOX_FORMAT = 1;
 
-export const DRIVER_COMMANDS = ['startRoute', 'collectStop', 'addPhoto', 'skipStop', 'sign', 'departRoute'] as const;
+const DRIVER_COMMANDS = ['startRoute', 'collectStop', 'addPhoto', 'skipStop', 'sign', 'departRoute'] as const;
 export type DriverCommand = (typeof DRIVER_COMMANDS)[number];
 
 export const isDriverCommand = (name: string): name is DriverCommand => DRIVER_COMMANDS.some((kind) => kind === name);

@@ -4,7 +4,7 @@ import { batch, batchDetail } from './batches';
 import * as c from './common';
 import { endpoint } from './endpoint';
 
-export const loadLine = batch.extend({
+const loadLine = batch.extend({
   densityKgPerM3: z.string().nullable(),
   fields: c.storedFields,
   manifestNumber: z.string().nullable(),
@@ -36,7 +36,7 @@ const treatmentInput = z.object({
 /** 0 means that nothing was rejected. A reason with no quantity rejects the whole batch. */
 export const qtyRejected = z.union([z.literal([0, '0']).transform(String), c.quantity]);
 
-export const receiptLineInput = z.object({
+const receiptLineInput = z.object({
   batchId: c.id,
   qtyReceived: c.quantity,
   unit: c.unit,
@@ -48,7 +48,7 @@ export const receiptLineInput = z.object({
 });
 export type ReceiptLine = z.infer<typeof receiptLineInput>;
 
-export const receiveInput = c.command.extend({
+const receiveInput = c.command.extend({
   signature: c.signatureInput,
   lines: z.array(receiptLineInput).min(1, 'Enter at least one weight').max(LIMITS.stopsPerRoute),
   /** One figure for the load. The lines then hold its shares in kg, which must sum to `netKg`. */

@@ -51,7 +51,7 @@ export const route = z
   .meta({ id: 'Route' });
 export type Route = z.infer<typeof route>;
 
-export const sheetStop = stop.extend({
+const sheetStop = stop.extend({
   site,
   generator,
   wasteType,
@@ -101,7 +101,7 @@ export const routeInput = z.object({
   manifestFields: z.record(c.id, c.fieldValues).optional(),
 });
 
-export const planFindings = z.object({
+const planFindings = z.object({
   missingFields: z.array(c.missingField),
   refusals: z.array(c.phraseShape),
   warnings: z.array(c.phraseShape),

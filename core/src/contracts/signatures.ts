@@ -17,7 +17,7 @@ export const signature = z
   .meta({ id: 'Signature' });
 export type Signature = z.infer<typeof signature>;
 
-export const signInput = c.driverCommand
+const signInput = c.driverCommand
   .extend({
     ...c.signatureInput.shape,
     stopIds: z.array(c.id).min(1).max(LIMITS.stopsPerRoute).optional(),

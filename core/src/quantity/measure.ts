@@ -50,7 +50,7 @@ function onOneScale(a: Amount, b: Amount): [Big, Big] | null {
   return kgA && kgB ? [kgA, kgB] : null;
 }
 
-export const VARIANCE_PERCENT = 5;
+const VARIANCE_PERCENT = 5;
 
 export interface Variance {
   comparable: boolean;

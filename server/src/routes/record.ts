@@ -6,9 +6,10 @@ import { collectStop } from '../services/driving/collect';
 import { departRoute, startRoute } from '../services/driving/depart';
 import { addPhoto } from '../services/driving/photos';
 import { skipStop } from '../services/driving/skip';
-import { fillManifest, voidManifest } from '../services/manifests/amend';
 import { decideCorrection, raiseCorrection } from '../services/manifests/corrections';
 import { getManifest, listManifests } from '../services/manifests/detail';
+import { fillManifest } from '../services/manifests/fill';
+import { voidManifest } from '../services/manifests/void';
 import { getLoad, listLoads } from '../services/receiving/loads';
 import { receiveLoad } from '../services/receiving/receive';
 import { disposeBatch, rejectBatch, settleRejection } from '../services/receiving/treat';
@@ -25,11 +26,44 @@ import { getRoute, getStop, getToday, listRoutes, listStops } from '../services/
 import { sign } from '../services/signatures/sign';
 
 export const recordRoutes = {
-  ...{ listBatches, getBatch, listEvents, getEvent, getPhoto: sendPhoto },
-  ...{ startRoute, collectStop, skipStop, addPhoto, sign, departRoute },
-  ...{ listRequests, getRequest, createRequest, updateRequest, deleteRequest, cancelRequest },
-  ...{ listRoutes, getRoute, getToday, listStops, getStop, checkRoute, createRoute, updateRoute, cancelRoute },
-  ...{ listLoads, getLoad, receiveLoad, disposeBatch, rejectBatch, settleRejection },
-  ...{ listManifests, getManifest, fillManifest, voidManifest, raiseCorrection, decideCorrection },
-  ...{ listConflicts, resolveConflict },
+  listBatches,
+  getBatch,
+  listEvents,
+  getEvent,
+  getPhoto: sendPhoto,
+  startRoute,
+  collectStop,
+  skipStop,
+  addPhoto,
+  sign,
+  departRoute,
+  listRequests,
+  getRequest,
+  createRequest,
+  updateRequest,
+  deleteRequest,
+  cancelRequest,
+  listRoutes,
+  getRoute,
+  getToday,
+  listStops,
+  getStop,
+  checkRoute,
+  createRoute,
+  updateRoute,
+  cancelRoute,
+  listLoads,
+  getLoad,
+  receiveLoad,
+  disposeBatch,
+  rejectBatch,
+  settleRejection,
+  listManifests,
+  getManifest,
+  fillManifest,
+  voidManifest,
+  raiseCorrection,
+  decideCorrection,
+  listConflicts,
+  resolveConflict,
 } satisfies Handlers;

@@ -2,7 +2,7 @@ import { phrase, windowError } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import type { Call, Reply } from '../context';
 import type { RequestRow } from '../db/tables/records';
-import { found, invalid, wrongState } from '../errors';
+import { found, invalid, NOT_LISTED, staleVersion, wrongState } from '../errors';
 import { pageOfRequests, readRequest } from '../models/pickups';
 import { deleteRows, findRow, findRows, getRow, insertRows, saveChanges } from '../models/rows';
 import { findInScope } from '../models/scope';
@@ -19,11 +19,11 @@ async function checkWanted(tx: Tx, wanted: Wanted) {
   const own = { orgId: tx.org.id, archived: 0 } as const;
   const site = await findRow(tx.db, 'sites', { id: wanted.siteId, ...own });
   if (!site || (tx.caller.role === 'generator' && site.generatorId !== tx.caller.generatorId))
-    throw invalid({ siteId: 'Choose one from the list' });
+    throw invalid({ siteId: NOT_LISTED });
   if ((await getRow(tx.db, 'generators', site.generatorId)).archived)
     throw invalid({ siteId: 'Its generator is archived' });
   const wasteType = await findRow(tx.db, 'wasteTypes', { id: wanted.wasteTypeId, ...own });
-  if (!wasteType) throw invalid({ wasteTypeId: 'Choose one from the list' });
+  if (!wasteType) throw invalid({ wasteTypeId: NOT_LISTED });
   const windowEnd = windowError(wanted);
   if (windowEnd) throw invalid({ windowEnd });
   return { site, wasteType };
@@ -79,8 +79,7 @@ export const updateRequest = (call: Call<'updateRequest'>): Reply<'updateRequest
   write(call, async (tx) => {
     const { clientId: _clientId, version, ...changes } = call.body;
     const before = await findUnscheduled(tx, call.id);
-    if (version !== undefined && version !== before.version)
-      throw wrongState('stale_version', 'Someone else has changed this since you opened it');
+    if (version !== undefined && version !== before.version) throw staleVersion();
     const { site } = await checkWanted(tx, { ...before, ...changes });
     // Its timeline is that generator's, and must not pass to another.
     if (site.generatorId !== before.generatorId) throw invalid({ siteId: 'Choose a site of the same generator' });

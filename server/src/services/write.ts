@@ -4,7 +4,7 @@ import { inGroupCommit } from '../db/groupCommit';
 import type { Db } from '../db/tables';
 import { toJson } from '../db/tables/columns';
 import type { AuditedFact } from '../db/tables/records';
-import { wrongState } from '../errors';
+import { clientIdReused } from '../errors';
 import type { Change, Topic } from '../gateways/live';
 import { hashRow, sha256 } from '../hashing';
 import { appendAudit, lockOrganization, type FactRows } from '../models/audit';
@@ -79,8 +79,7 @@ export async function write<Result extends object>(
     const head = await lockOrganization(db, caller.orgId);
     const first = clientId && (await findRow(db, 'replies', { userId: caller.id, clientId }));
     if (first) {
-      if (first.digest !== digest)
-        throw wrongState('client_id_reused', 'This clientId was already used for something else');
+      if (first.digest !== digest) throw clientIdReused();
       return { result: JSON.parse(first.reply) as Result };
     }
 

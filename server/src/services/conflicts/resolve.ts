@@ -2,7 +2,7 @@ import { inEnglish, type Conflict, type ConflictKind } from '@waste/core';
 import type { Call, Reply } from '../../context';
 import { fromJson, toJson } from '../../db/tables/columns';
 import type { ConflictRow } from '../../db/tables/records';
-import { found, invalid, wrongState } from '../../errors';
+import { alreadyDecided, found, invalid } from '../../errors';
 import { pageOfConflicts } from '../../models/conflicts';
 import { mapPage } from '../../models/paging';
 import { getRow, saveChanges } from '../../models/rows';
@@ -62,7 +62,7 @@ async function apply(tx: Tx, conflict: ConflictRow, replace: boolean, note: stri
 export const resolveConflict = (call: Call<'resolveConflict'>): Reply<'resolveConflict'> =>
   write(call, async (tx) => {
     const conflict = found(await findInScope(tx.db, 'conflicts', tx.caller, call.id));
-    if (conflict.status === 'resolved') throw wrongState('already_decided', 'This has already been decided');
+    if (conflict.status === 'resolved') throw alreadyDecided();
     const choices = CHOICES[conflict.kind];
     const { choice = choices.length === 1 ? 'keep' : undefined, note = '' } = call.body;
     if (!choice || !choices.some(({ value }) => value === choice))

@@ -1,9 +1,8 @@
 import {
   compareQuantities,
+  compareWeights,
   CORRECTABLE_FIELDS,
-  isLegalDiscrepancy,
   subtract,
-  variance,
   type CorrectableField,
   type Correction,
   type ManifestLine,
@@ -32,25 +31,15 @@ export function withCorrections(
     CORRECTABLE_FIELDS.filter((field) => field in values).map((field) => [field, line[field] ?? '']),
   );
   const next: ManifestLine = { ...line, ...values };
-  const { qtyReceived, unitReceived, densityKgPerM3, fields } = next;
-  if (!qtyReceived || !unitReceived) return { ...next, entered };
+  const { qtyReceived } = next;
+  if (!qtyReceived) return { ...next, entered };
 
   const qtyRejected = next.qtyRejected && compareQuantities(next.qtyRejected, '0') > 0 ? next.qtyRejected : null;
-  const collected = { qty: next.qtyCollected, unit: next.unit, densityKgPerM3, containerCount: fields.containerCount };
-  const received = {
-    qty: qtyReceived,
-    unit: unitReceived,
-    densityKgPerM3,
-    containerCount: fields.containerCountReceived,
-  };
-  const { flagged, percent } = variance(collected, received);
   return {
     ...next,
     entered,
     qtyRejected,
     qtyAccepted: subtract(qtyReceived, qtyRejected ?? '0'),
-    varianceFlag: flagged,
-    variancePercent: percent,
-    discrepancyFlag: isLegalDiscrepancy(rules, collected, received),
+    ...compareWeights(rules, next),
   };
 }

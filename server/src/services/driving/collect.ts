@@ -1,7 +1,7 @@
 import { checkGeofence, geofenceNote, phrase, rulesFor, type EventFlag, type Site } from '@waste/core';
 import type { Call, Reply } from '../../context';
 import type { BatchRow, RouteRow, RouteVersionRow, StopRow } from '../../db/tables/records';
-import { found, invalid, wrongState } from '../../errors';
+import { alreadyCollected, clientIdReused, found, invalid } from '../../errors';
 import { findRow, saveChanges } from '../../models/rows';
 import { claimBatch } from '../batches/claim';
 import { timeFlags, toEvent, type NewEvent } from '../batches/events';
@@ -73,10 +73,8 @@ export const collectStop = (call: Call<'collectStop'>): Reply<'collectStop'> =>
     const { body } = call;
     const { stop, route, version, plannedAt } = await shownStop(tx, call.id, body.routeVersion);
     const { batch, own, isSecond } = await claimBatch(tx, stop, (candidate) => candidate.qtyCollected === null);
-    if (own.some((other) => other.qtyCollected !== null && other.driverId === tx.caller.id))
-      throw wrongState('already_collected', 'You have already collected this stop');
-    if (tx.clientId && (await findRow(tx.db, 'events', { id: tx.clientId })))
-      throw wrongState('client_id_reused', 'This clientId was already used for something else');
+    if (own.some((other) => other.qtyCollected !== null && other.driverId === tx.caller.id)) throw alreadyCollected();
+    if (tx.clientId && (await findRow(tx.db, 'events', { id: tx.clientId }))) throw clientIdReused();
 
     const carriage = carriageOf(stop, version);
     const history = await loadHistory(tx.db, tx.org.id, [carriage]);
@@ -92,7 +90,13 @@ export const collectStop = (call: Call<'collectStop'>): Reply<'collectStop'> =>
       { ...parties, stopId: stop.id, qty, unit },
     ]);
     const collected: NewEvent = {
-      ...{ id: tx.clientId ?? undefined, batch, type: 'collected', at, photoCount, carriage, ...place },
+      id: tx.clientId ?? undefined,
+      batch,
+      type: 'collected',
+      at,
+      photoCount,
+      carriage,
+      ...place,
       flags: [...flags, ...timeFlags(tx, at, plannedAt)],
       details: { qty, unit, densityKgPerM3: wasteType.densityKgPerM3, fields, signatureId: signature.id },
     };

@@ -60,15 +60,16 @@ async function reopenUnseenStops(tx: Tx, { route, version }: ShownRoute): Promis
 async function depart(tx: Tx, shown: ShownRoute, body: Call<'departRoute'>['body']): Promise<void> {
   const { id: routeId, driverId } = shown.route;
   const departure: DepartureRow = {
-    ...{
-      id: newId(),
-      orgId: tx.org.id,
-      routeId,
-      driverId: tx.caller.id,
-      driverName: tx.caller.name,
-      clientId: tx.clientId,
-    },
-    ...{ at: body.at ?? tx.now, recordedAt: tx.now, lat: null, lng: null },
+    id: newId(),
+    orgId: tx.org.id,
+    routeId,
+    driverId: tx.caller.id,
+    driverName: tx.caller.name,
+    clientId: tx.clientId,
+    at: body.at ?? tx.now,
+    recordedAt: tx.now,
+    lat: null,
+    lng: null,
     ...positionOf(body),
     flags: toJson(timeFlags(tx, body.at, shown.plannedAt)),
   };

@@ -1,6 +1,6 @@
 import { phrase } from '@waste/core';
 import type { Call, Reply } from '../../context';
-import { found, wrongState } from '../../errors';
+import { alreadyCollected, found } from '../../errors';
 import { readStop } from '../../models/pickups';
 import { deleteRows, findRow, getRow, saveChanges } from '../../models/rows';
 import { isOnlyReceived } from '../batches/claim';
@@ -20,7 +20,7 @@ export const skipStop = (call: Call<'skipStop'>): Reply<'skipStop'> =>
     const { reason, at, routeVersion } = call.body;
     const { stop, route, version, plannedAt } = await shownStop(tx, call.id, routeVersion);
     const line = await findRow(tx.db, 'lines', { stopId: stop.id, driverId: tx.caller.id, active: 1 });
-    if (line?.batchId) throw wrongState('already_collected', 'You have already collected this stop');
+    if (line?.batchId) throw alreadyCollected();
 
     const before = await getRow(tx.db, 'batches', stop.batchId);
     const skipped = {

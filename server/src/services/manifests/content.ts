@@ -46,7 +46,13 @@ async function draftHeading(db: Db, current: Organization, row: ManifestRow, bat
     timeZone,
   };
   return {
-    ...{ id: row.id, number: null, issuedAt: null, closedAt: null, voided: null, additions: [], signatures: [] },
+    id: row.id,
+    number: null,
+    issuedAt: null,
+    closedAt: null,
+    voided: null,
+    additions: [],
+    signatures: [],
     profileVersion: findProfile(organization.regulatoryProfile).version,
     organization,
     generator: history.record(row.generatorId, row.asOf),

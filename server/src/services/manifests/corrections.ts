@@ -11,7 +11,7 @@ import { v7 as newId } from 'uuid';
 import * as z from 'zod';
 import type { Call, Reply } from '../../context';
 import type { BatchRow, CorrectionRow, ManifestRow } from '../../db/tables/records';
-import { forbidden, found, invalid, parse, wrongState } from '../../errors';
+import { alreadyDecided, forbidden, found, invalid, parse, wrongState } from '../../errors';
 import { findManifest } from '../../models/manifests';
 import { findRow, getRow, insertRows, saveChanges } from '../../models/rows';
 import { findInScope } from '../../models/scope';
@@ -143,6 +143,6 @@ export const raiseCorrection = (call: Call<'raiseCorrection'>): Reply<'raiseCorr
 export const decideCorrection = (call: Call<'decideCorrection'>): Reply<'decideCorrection'> =>
   write(call, async (tx) => {
     const correction = found(await findInScope(tx.db, 'corrections', tx.caller, call.id));
-    if (correction.status !== 'pending') throw wrongState('already_decided', 'This has already been decided');
+    if (correction.status !== 'pending') throw alreadyDecided();
     return toCorrection(await decide(tx, correction, call.body.accept));
   });

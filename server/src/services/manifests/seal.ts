@@ -6,16 +6,14 @@ import type { LineRow, SealRow, SignatureRow } from '../../db/tables/records';
 import { sha256 } from '../../hashing';
 import { findRows } from '../../models/rows';
 import { distinct, groupBy } from '../lists';
-import { SIGNATURE_COLUMN } from '../signatures/roles';
+import { signatureIdsOf } from '../signatures/roles';
 import { addFacts, type Tx } from '../write';
 
 /** The signatures on some lines in the order that they were stored, each with the batches that it covers there. */
 export async function signaturesOn(db: Db, lines: LineRow[]): Promise<(SignatureRow & { batchIds: string[] })[]> {
-  const uses = lines.flatMap((line) =>
-    Object.values(SIGNATURE_COLUMN).map((column) => ({ id: line[column], batchId: line.batchId })),
-  );
+  const uses = lines.flatMap((line) => signatureIdsOf(line).map((id) => ({ id, batchId: line.batchId })));
   const covered = groupBy(uses, (use) => use.id);
-  const rows = await findRows(db, 'signatures', { id: distinct([...covered.keys()]) }, 'id');
+  const rows = await findRows(db, 'signatures', { id: [...covered.keys()] }, 'id');
   return rows.map((row) => ({ ...row, batchIds: distinct((covered.get(row.id) ?? []).map((use) => use.batchId)) }));
 }
 

@@ -8,30 +8,24 @@ import {
   type MissingField,
 } from '@waste/core';
 import { bit, fromJson, toJson } from '../../db/tables/columns';
-import type { LineRow, ManifestRow } from '../../db/tables/records';
+import type { ManifestRow } from '../../db/tables/records';
 import { nextCount } from '../../models/audit';
 import { findRows, saveChanges, updateRows } from '../../models/rows';
 import { readersOf } from '../batches/settle';
 import { storeClosedPdf } from '../documents/pdf';
 import { distinct } from '../lists';
 import { notify, type Notice } from '../notify';
+import { isUnsigned, signedBy } from '../signatures/roles';
 import { announce, type Tx } from '../write';
 import { filledInSetup, missingFrom, recordAdditions } from './additions';
 import { loadManifest, type LoadedManifest } from './content';
 import { seal } from './seal';
 
-export const isUnsigned = (lines: LineRow[]): boolean =>
-  lines.every((line) => !line.generatorSignatureId && !line.transporterSignatureId && !line.receiverSignatureId);
-
 export function lineFacts({ lines, content }: LoadedManifest): LineFacts[] {
   const statuses = new Map(content.lines.map((line) => [line.batchId, line.status]));
   return lines.map((line) => ({
     status: statuses.get(line.batchId ?? '') ?? null,
-    signedBy: {
-      generator: !!line.generatorSignatureId,
-      transporter: !!line.transporterSignatureId,
-      receiver: !!line.receiverSignatureId,
-    },
+    signedBy: signedBy(line),
   }));
 }
 

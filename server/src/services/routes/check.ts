@@ -13,12 +13,13 @@ import {
 import type { Db } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
 import type { RequestRow, RouteRow, StopRow } from '../../db/tables/records';
-import { ApiError, invalid, wrongState } from '../../errors';
+import { ApiError, invalid, NOT_LISTED, wrongState } from '../../errors';
 import { nextCount } from '../../models/audit';
 import { findRows } from '../../models/rows';
 import { findSetupRecord, findSetupRecords } from '../../models/setup';
 import { byId, entry, groupBy } from '../lists';
 import { checkFields } from '../manifests/fields';
+import { mergeFields } from '../setup/edits';
 import type { Tx } from '../write';
 import { isLive } from './stops';
 
@@ -27,14 +28,14 @@ export interface RouteDraft extends Pick<RouteRow, 'date' | 'driverId' | 'vehicl
   manifestFields?: Record<string, Record<string, string>> | undefined;
 }
 
-/** `pickups` are those still to be collected. */
-export interface LoadedPlan extends Plan {
-  pickups: (PlannedPickup & { request: RequestRow })[];
+export interface Pickup extends PlannedPickup {
+  request: RequestRow;
 }
 
-const NOT_LISTED = 'Choose one from the list';
-const filled = (fields: Record<string, string>) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
+/** `pickups` are those still to be collected. */
+export interface LoadedPlan extends Plan {
+  pickups: Pickup[];
+}
 
 /** Finds all that a draft names, and refuses what is not there or not free. `stops` are those that its route already has. */
 export async function loadPlan(
@@ -85,7 +86,7 @@ export async function loadPlan(
       throw wrongState('request_taken', phrase('The request at {{site}} is no longer open', { site: site.name }));
     const given = draft.manifestFields?.[request.id] ?? {};
     const checked = checkFields(rules, 'manifest', given, `manifestFields.${request.id}.`);
-    const manifestFields = filled({ ...(stop && fromJson(stop.manifestFields)), ...given, ...checked });
+    const manifestFields = mergeFields(stop ? fromJson(stop.manifestFields) : {}, { ...given, ...checked });
     return {
       request,
       site,
@@ -103,7 +104,7 @@ export async function loadPlan(
  */
 export async function shareManifestFields(plan: LoadedPlan, allocate: () => Promise<number>): Promise<void> {
   const rules = rulesFor(plan.organization);
-  const groupOf = ({ request, wasteType }: LoadedPlan['pickups'][number]) =>
+  const groupOf = ({ request, wasteType }: Pickup) =>
     manifestGroup(rules, { ...request, hazardous: wasteType.hazardous });
   for (const group of groupBy(plan.pickups, groupOf).values()) {
     const shared: Record<string, string> = Object.assign({}, ...group.map((pickup) => pickup.manifestFields).reverse());

@@ -1,22 +1,21 @@
 import { checkPlan, phrase, rulesFor } from '@waste/core';
 import { v7 as newId } from 'uuid';
 import type { Call, Reply } from '../../context';
-import { toJson } from '../../db/tables/columns';
 import type { RouteRow, StopRow } from '../../db/tables/records';
 import { found, wrongState } from '../../errors';
 import { findOrganization } from '../../models/organizations';
-import { findRows, insertRows, saveChanges } from '../../models/rows';
+import { findRows, insertRows } from '../../models/rows';
 import { findInScope } from '../../models/scope';
-import { recordEvents } from '../batches/settle';
-import { byId, distinct, entry } from '../lists';
+import { distinct } from '../lists';
 import { notify, type Notice } from '../notify';
 import { write, type Tx } from '../write';
-import { approvePlan, loadPlan, shareManifestFields, type LoadedPlan } from './check';
+import { approvePlan, loadPlan, shareManifestFields } from './check';
+import { placeStops } from './place';
 import { routeSheet } from './read';
 import { announceRoute, settleRoute } from './settle';
 import { refuseStaleVersion } from './staleness';
 import { isLive, removeStops, routeChangedNotice, withdrawStops } from './stops';
-import { addRouteVersion, carriageOf, recordRouteVersion } from './versions';
+import { addRouteVersion, recordRouteVersion } from './versions';
 
 const onRoute = (stops: StopRow[]) => stops.filter((stop) => stop.removedInVersion === null);
 
@@ -27,81 +26,6 @@ function plannedNotice({ id, driverId, date }: RouteRow): Notice {
     words: phrase('A route is planned for you on {{date}}', { date }),
     about: ['routes', id],
   };
-}
-
-/** Writes the plan's stops in `order`. Those that are new, or all if `rescheduled`, get a `scheduled` event. */
-async function placeStops(
-  tx: Tx,
-  route: RouteRow,
-  plan: LoadedPlan,
-  order: string[],
-  existing: StopRow[],
-  rescheduled: boolean,
-): Promise<void> {
-  const seqOf = new Map(order.map((requestId, i) => [requestId, i + 1]));
-  const pickups = new Map(plan.pickups.map((pickup) => [pickup.request.id, pickup]));
-  for (const stop of existing) {
-    const manifestFields = isLive(stop) ? toJson(entry(pickups, stop.requestId).manifestFields) : stop.manifestFields;
-    await saveChanges(tx.db, 'stops', stop, { seq: entry(seqOf, stop.requestId), manifestFields });
-  }
-
-  const had = new Set(existing.map((stop) => stop.requestId));
-  const added = plan.pickups
-    .filter(({ request }) => !had.has(request.id))
-    .map(
-      ({
-        request: { id: requestId, batchId, generatorId, siteId, wasteTypeId },
-        site: { lat, lng },
-        manifestFields,
-      }): StopRow => ({
-        ...{
-          id: newId(),
-          orgId: tx.org.id,
-          routeId: route.id,
-          requestId,
-          batchId,
-          generatorId,
-          siteId,
-          wasteTypeId,
-          lat,
-          lng,
-        },
-        ...{
-          seq: entry(seqOf, requestId),
-          status: 'pending',
-          skipReason: null,
-          addedInVersion: route.version,
-          removedInVersion: null,
-        },
-        manifestFields: toJson(manifestFields),
-      }),
-    );
-  await insertRows(tx.db, 'stops', added);
-
-  const scheduled = [...added, ...(rescheduled ? existing.filter(isLive) : [])];
-  const batches = byId(await findRows(tx.db, 'batches', { id: scheduled.map((stop) => stop.batchId) }));
-  const details = { date: route.date };
-  await recordEvents(
-    tx,
-    scheduled.map((stop) => ({
-      batch: entry(batches, stop.batchId),
-      type: 'scheduled',
-      details,
-      carriage: carriageOf(stop, { ...route, asOf: tx.seq }),
-    })),
-  );
-  await notify(
-    tx,
-    ...scheduled.map(({ requestId, generatorId, batchId }): Notice => {
-      const { site, wasteType } = entry(pickups, requestId);
-      const words = phrase('{{waste}} at {{site}} will be collected on {{date}}', {
-        waste: wasteType.name,
-        site: site.name,
-        date: route.date,
-      });
-      return { to: { generatorId }, kind: 'scheduled', words, about: ['batches', batchId] };
-    }),
-  );
 }
 
 export async function checkRoute({ context: { db }, caller, body }: Call<'checkRoute'>): Reply<'checkRoute'> {
@@ -123,15 +47,20 @@ export const createRoute = (call: Call<'createRoute'>): Reply<'createRoute'> =>
     const { date, driverId, vehicleId, facilityId, requestIds } = call.body;
     const plan = await loadPlan(tx.db, tx.org, call.body, []);
     const { warnings } = await approvePlan(tx, plan);
-    const fresh = {
+    const route: RouteRow = {
+      id: newId(),
+      orgId: tx.org.id,
+      date,
+      driverId,
+      vehicleId,
+      facilityId,
       status: 'planned',
       version: 1,
       planVersion: 1,
       startedAt: null,
       departedAt: null,
       completedAt: null,
-    } as const;
-    const route: RouteRow = { id: newId(), orgId: tx.org.id, date, driverId, vehicleId, facilityId, ...fresh };
+    };
     await insertRows(tx.db, 'routes', [route]);
     await recordRouteVersion(tx, route);
     await placeStops(tx, route, plan, requestIds, [], false);

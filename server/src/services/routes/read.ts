@@ -44,7 +44,11 @@ export async function readRoute(db: Db, caller: Caller, id: string): Promise<Rou
   const last = found((await findRows(db, 'routeVersions', { routeId: id, driverId: caller.id }, 'version')).at(-1));
   return {
     ...head,
-    ...{ version: last.version, date: last.date, driverId: caller.id, driverName: caller.name, driverLastSeenAt: null },
+    version: last.version,
+    date: last.date,
+    driverId: caller.id,
+    driverName: caller.name,
+    driverLastSeenAt: null,
     vehicleId: last.vehicleId,
     plate: found(await findSetupRecord(db, 'vehicles', caller.orgId, last.vehicleId)).plate,
     facilityId: last.facilityId,
@@ -78,7 +82,9 @@ async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetSt
     const line = batch && lines.get(batch.id);
     return {
       ...stop,
-      ...{ notes, windowStart, windowEnd },
+      notes,
+      windowStart,
+      windowEnd,
       site: entry(sites, stop.siteId),
       generator: entry(generators, stop.generatorId),
       wasteType: entry(wasteTypes, stop.wasteTypeId),

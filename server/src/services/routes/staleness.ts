@@ -1,6 +1,6 @@
 import { phrase } from '@waste/core';
 import type { RouteRow, StopRow } from '../../db/tables/records';
-import { wrongState } from '../../errors';
+import { staleVersion } from '../../errors';
 import { findRows } from '../../models/rows';
 import type { Tx } from '../write';
 import { isInVersion } from './versions';
@@ -18,7 +18,7 @@ export async function refuseStaleVersion(tx: Tx, route: RouteRow, stops: StopRow
   const versions = await findRows(tx.db, 'routeVersions', { routeId: route.id, version: [held, route.planVersion] });
   const then = versions.find((row) => row.version === held);
   const name = versions.find((row) => row.version === route.planVersion)?.actorName ?? '';
-  if (!then) throw wrongState('stale_version', 'Someone else has changed this since you opened it');
+  if (!then) throw staleVersion();
 
   const added = stops.filter((stop) => isInVersion(stop, route.version) && !isInVersion(stop, held)).length;
   const removed = stops.filter((stop) => isInVersion(stop, held) && !isInVersion(stop, route.version)).length;
@@ -30,7 +30,7 @@ export async function refuseStaleVersion(tx: Tx, route: RouteRow, stops: StopRow
           { name, added, removed },
         )
       : phrase('{{name}} changed the order or details of the stops while you were editing this route', { name });
-  const error = wrongState('stale_version', changed[0] ? phrase(changed[0][1], { name }) : ofStops);
+  const error = staleVersion(changed[0] ? phrase(changed[0][1], { name }) : ofStops);
   const parts = [...changed.map(([part]) => part), ...(added + removed > 0 || !changed[0] ? ['requestIds'] : [])];
   error.body.fields = Object.fromEntries(parts.map((part) => [part, 'Someone else has changed this']));
   throw error;

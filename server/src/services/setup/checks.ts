@@ -1,5 +1,5 @@
 import { phrase } from '@waste/core';
-import { wrongState } from '../../errors';
+import { NOT_LISTED, wrongState } from '../../errors';
 import { findSetupRecord, type SetupList } from '../../models/setup';
 import { findOpenBatches, findOpenRoutes } from '../../models/setupUse';
 import type { Tx } from '../write';
@@ -21,7 +21,7 @@ export async function choiceErrors(
 ): Promise<Errors> {
   if (id && id === previous) return {};
   const chosen = id && (await findSetupRecord(tx.db, list, tx.org.id, id));
-  if (!chosen) return { [field]: 'Choose one from the list' };
+  if (!chosen) return { [field]: NOT_LISTED };
   return chosen.archived ? { [field]: 'This one is archived' } : {};
 }
 

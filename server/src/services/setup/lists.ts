@@ -1,5 +1,5 @@
 import { phrase } from '@waste/core';
-import { wrongState } from '../../errors';
+import { NOT_LISTED, wrongState } from '../../errors';
 import { findSetupRecords } from '../../models/setup';
 import { findFacilityListing, isReferenced, type Reference } from '../../models/setupUse';
 import type { Tx } from '../write';
@@ -84,7 +84,7 @@ export const facilities: Description<'facilities'> = {
   async check(tx, facility) {
     const known = await findSetupRecords(tx.db, 'wasteTypes', tx.org.id, facility.acceptedWasteTypeIds);
     const unknown = known.size < facility.acceptedWasteTypeIds.length;
-    return { ...positionErrors(facility), ...(unknown && { acceptedWasteTypeIds: 'Choose one from the list' }) };
+    return { ...positionErrors(facility), ...(unknown && { acceptedWasteTypeIds: NOT_LISTED }) };
   },
   async refuseOpenWork(tx, { id }) {
     await refuseOpenRoutes(tx, { facilityId: id });

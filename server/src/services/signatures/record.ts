@@ -60,16 +60,14 @@ export async function recordSignature(
     lines.map((line) => documentKind(rules, line.wasteType.hazardous).declarations[role]),
   ).join('\n\n');
   const signed = {
-    ...{
-      id: newId(),
-      orgId: tx.org.id,
-      role,
-      signerName,
-      svgPath,
-      signedAt: at ?? tx.now,
-      recordedAt: tx.now,
-      actorId: tx.caller.id,
-    },
+    id: newId(),
+    orgId: tx.org.id,
+    role,
+    signerName,
+    svgPath,
+    signedAt: at ?? tx.now,
+    recordedAt: tx.now,
+    actorId: tx.caller.id,
     declaration,
     covers: JSON.stringify(lines.map(describe)),
   };

@@ -8,6 +8,17 @@ export const SIGNATURE_COLUMN = {
   receiver: 'receiverSignatureId',
 } as const;
 
+export const signatureIdsOf = (line: LineRow): string[] =>
+  Object.values(SIGNATURE_COLUMN).flatMap((column) => line[column] ?? []);
+
+export const isUnsigned = (lines: LineRow[]): boolean => lines.flatMap(signatureIdsOf).length === 0;
+
+export const signedBy = (line: LineRow): Record<SignerRole, boolean> => ({
+  generator: !!line.generatorSignatureId,
+  transporter: !!line.transporterSignatureId,
+  receiver: !!line.receiverSignatureId,
+});
+
 const SIGNER_ROLES_OF: Record<Role, SignerRole[]> = {
   admin: [],
   // A driver may hand the phone to the generator's representative.

@@ -22,7 +22,7 @@ import { findRows } from '../../models/rows';
 import { stateOf } from '../batches/settle';
 import { byId, distinct, entry, groupBy } from '../lists';
 import { signatureHash } from '../signatures/record';
-import { SIGNATURE_COLUMN } from '../signatures/roles';
+import { signatureIdsOf, signedBy } from '../signatures/roles';
 import { differences, problemsIn, type Report } from './damage';
 
 interface Evidence {
@@ -36,8 +36,6 @@ interface Evidence {
   correctedEvents: Map<string, EventRow[]>;
 }
 
-const signatureIdsOf = (line: LineRow) => Object.values(SIGNATURE_COLUMN).flatMap((column) => line[column] ?? []);
-
 function statusFromFacts({ row, seals, lines, batches }: Evidence): ManifestRow['status'] {
   if (seals.void || seals.closed) return seals.void ? 'void' : 'closed';
   if (!seals.issued) return 'draft';
@@ -46,11 +44,7 @@ function statusFromFacts({ row, seals, lines, batches }: Evidence): ManifestRow[
     missing: fromJson(row.missingFields).map((field) => field.stage),
     lines: lines.map((line) => ({
       status: batches.get(line.batchId ?? '')?.status ?? null,
-      signedBy: {
-        generator: !!line.generatorSignatureId,
-        transporter: !!line.transporterSignatureId,
-        receiver: !!line.receiverSignatureId,
-      },
+      signedBy: signedBy(line),
     })),
   });
 }
