@@ -136,3 +136,15 @@ test.each([
   await co.admin.post(`/conflicts/${(await conflictsOf(co))[0].id}/resolve`, { choice });
   expect(await co.batchOf(stop)).toMatchObject(expected);
 });
+
+test('a route can still be edited once a removed stop has come back at another’s place', async () => {
+  const co = await createCompany(server);
+  const route = await co.plan([await co.request(), await co.request()]);
+  const [removed, kept] = route.stops;
+  await edit(co, route, { requestIds: [kept.requestId] });
+  for (const stop of [kept, removed]) await co.collect(stop, { routeVersion: 1 });
+
+  const { stops } = await co.admin.get(`/routes/${route.id}`);
+  const requestIds = [...stops.map((stop) => stop.requestId), (await co.request()).id];
+  expect((await edit(co, route, { requestIds })).stops.map((stop) => stop.seq)).toEqual([1, 2, 3]);
+});

@@ -93,7 +93,8 @@ export const updateRoute = (call: Call<'updateRoute'>): Reply<'updateRoute'> =>
   write(call, async (tx) => {
     const { version, requestIds, manifestFields, clientId: _clientId, ...changes } = call.body;
     const before = await findOpenRoute(tx, call.id);
-    const everyStop = await findRows(tx.db, 'stops', { routeId: before.id }, 'seq');
+    // As the route shows them: a removed stop that was collected after all can share its place with another.
+    const everyStop = (await findRows(tx.db, 'stops', { routeId: before.id }, 'id')).sort((a, b) => a.seq - b.seq);
     await refuseStaleVersion(tx, before, everyStop, version);
 
     const stops = onRoute(everyStop);
