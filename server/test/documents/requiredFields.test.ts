@@ -82,10 +82,12 @@ describe.each(PROFILE_NAMES)('under the %s profile', (profile) => {
         batchId: owner === 'line' ? stop.batchId : undefined,
         fields: { [key]: value },
       });
+      // An official number is stored in one spelling.
+      const stored = key === 'officialNumber' ? value.toUpperCase().replaceAll(' ', '') : value;
       expect(filled).toMatchObject({
         status: 'closed',
         missingFields: [],
-        additions: [{ field: key, value, actorName: 'Ada Planner' }],
+        additions: [{ field: key, value: stored, actorName: 'Ada Planner' }],
       });
     },
   );
