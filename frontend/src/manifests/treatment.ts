@@ -35,7 +35,7 @@ export function treatmentCodeOptions(chosen: string, rules: Profile, t: TFunctio
   const method = treatment.safeParse(chosen).data;
   return (method ? treatmentCodesFor(rules, method) : []).map(({ value, label }) => ({
     value,
-    label: label === value ? value : `${value} · ${t(label)}`,
+    label: label.toUpperCase() === value ? label : `${value} · ${t(label)}`,
   }));
 }
 
