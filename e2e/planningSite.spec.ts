@@ -148,6 +148,38 @@ test('the calendar puts the overdue first, and a picked request that is taken el
   await expect(saveButton(site)).toBeEnabled();
 });
 
+test("a new route's date follows its stops, until one is entered", async ({ company, openSite }) => {
+  const tomorrow = dayAfter(company.today());
+  await requestsAt(company, [1], { windowStart: tomorrow, windowEnd: tomorrow });
+  await requestsAt(company, [2], { windowStart: dayAfter(tomorrow), windowEnd: dayAfter(tomorrow) });
+  const site = await openSite(company.admin, '/plan');
+  const date = site.getByLabel('Date', { exact: true });
+  await site.getByRole('checkbox', { name: /Yard 1/ }).check();
+  await expect(date).toHaveValue(tomorrow);
+
+  await date.fill('');
+  await date.fill(tomorrow);
+  await site.getByRole('checkbox', { name: /Yard 2/ }).check();
+  await expect(site.getByText(/Yard 2 asked for a date/)).toBeVisible();
+  await expect(date).toHaveValue(tomorrow);
+});
+
+test('a field that a manifest needs is warned of while planning, until it is given', async ({ company, openSite }) => {
+  const requiredFields = [{ owner: 'manifest', key: 'officialNumber', from: 'issue' }];
+  await company.admin.patch('/organization', { requiredFields });
+  await requestsAt(company, [1]);
+  const site = await openSite(company.admin, '/plan');
+  await site.getByRole('checkbox', { name: /Yard 1/ }).check();
+  const warning = site.getByText(/^Official number is needed to issue a manifest/);
+  await expect(warning).toBeVisible();
+  await expect(saveButton(site)).toBeEnabled();
+
+  await press(site, 'Manifest details of Yard 1');
+  await site.getByLabel('Official number').fill('OFF-1');
+  await site.keyboard.press('Enter');
+  await expect(warning).toBeHidden();
+});
+
 test('a request that arrives above the ones in view does not move them', async ({ company, openSite }) => {
   await requestsAt(company, THIRTY);
   const site = await openSite(company.admin, '/plan');

@@ -1,7 +1,34 @@
-import { fieldErrors, fieldsOf, text } from '@waste/core';
+import { fieldErrors, fieldsOf, missingFields, text, type Profile } from '@waste/core';
+import type { TFunction } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { useRules } from '../session';
-import type { FieldValues } from './draft';
+import type { FieldValues, PlanStop } from './draft';
+
+/** A plan can be saved without these fields, but its manifests cannot be issued. One warning for each field. */
+export function laterFieldWarnings(
+  rules: Profile,
+  stops: PlanStop[],
+  givenFor: (stop: PlanStop) => FieldValues,
+  t: TFunction,
+): string[] {
+  const labels = stops.flatMap((stop) => {
+    const subject = {
+      owner: 'manifest',
+      id: stop.id,
+      name: stop.siteName,
+      record: { fields: givenFor(stop) },
+    } as const;
+    const isAllocated = (key: string) => rules.allocatesConsignmentCode && stop.hazardous && key === 'officialNumber';
+    return missingFields(rules, [subject], { stage: 'issue', hazardous: stop.hazardous, date: stop.windowStart })
+      .filter(({ field, stage }) => stage === 'issue' && !isAllocated(field))
+      .map(({ label }) => label);
+  });
+  return [...new Set(labels)].map((label) =>
+    t("{{field}} is needed to issue a manifest. Give it now in each stop's details, or later on the manifest.", {
+      field: t(label),
+    }),
+  );
+}
 
 /** The fields of a manifest that can be given at planning, such as the official number. */
 export function useManifestFieldsForm(given: FieldValues, onDone: (values: FieldValues) => void) {

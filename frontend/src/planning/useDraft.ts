@@ -33,6 +33,18 @@ function useOnlyChoices({ getValues, setValue }: UseFormReturn<Assignment>, isNe
   }, [driverId, vehicleId, facilityId, getValues, setValue]);
 }
 
+/** Until a date is entered, a new route moves on to the first day that is too early for none of its stops. */
+function useEarliestDate(
+  { getFieldState, getValues, setValue }: UseFormReturn<Assignment>,
+  stops: PlanStop[],
+  isNew: boolean,
+) {
+  const earliest = stops.reduce((day, { windowStart }) => (windowStart > day ? windowStart : day), '');
+  useEffect(() => {
+    if (isNew && !getFieldState('date').isDirty && earliest > getValues('date')) setValue('date', earliest);
+  }, [earliest, isNew, getFieldState, getValues, setValue]);
+}
+
 /** What the planner has chosen so far. A newer version of the route never replaces it unasked. */
 export function useDraft({ route, stops = [], date }: PlanStart) {
   const rules = useRules();
@@ -48,6 +60,7 @@ export function useDraft({ route, stops = [], date }: PlanStart) {
   const [picked, setStops] = useState(saved?.stops ?? stops);
   const [manifestFields, setManifestFields] = useState(saved?.manifestFields ?? {});
   useOnlyChoices(form, !route);
+  useEarliestDate(form, picked, !route);
 
   const assignment = useWatch({ control: form.control }) as Assignment;
   const draft: Draft = { assignment, stops: picked, manifestFields };

@@ -10,6 +10,7 @@ import { useOpenRequests, type OpenRequests } from './calendar';
 import { toggleStops, toPlanStop, type FieldValues, type PlanStop } from './draft';
 import { useFindings } from './findings';
 import { collectedOf, estimateOf, capacityView } from './load';
+import { laterFieldWarnings } from './manifestFields';
 import { useOrdering } from './ordering';
 import { depotOf, routeMap } from './routeMap';
 import { assignmentInput, useDraft, type PlanStart } from './useDraft';
@@ -130,7 +131,7 @@ export function usePlanner(start: PlanStart) {
     ordering,
     map,
     load,
-    findings,
+    findings: { ...findings, warnings: [...findings.warnings, ...laterFieldWarnings(rules, stops, fieldsOf, t)] },
     conflict: isSaving ? null : conflict,
     /** Why it cannot be saved now. */
     obstacle: isSaving ? undefined : obstacle,

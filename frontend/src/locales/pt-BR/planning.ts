@@ -99,6 +99,8 @@ export const planning: Record<string, string> = {
   'No routes yet': 'Ainda não há rotas',
   'Plan a route from the open requests.': 'Planeje uma rota a partir das solicitações abertas.',
   'Routes planned for you will show here.': 'As rotas planejadas para você aparecerão aqui.',
+  "{{field}} is needed to issue a manifest. Give it now in each stop's details, or later on the manifest.":
+    'O manifesto só é emitido com o campo {{field}}. Informe agora nos dados de cada parada, ou depois no manifesto.',
   'Collections are recorded in the phone app.': 'As coletas são registradas no aplicativo.',
   Progress: 'Andamento',
   '{{done}} of {{count}} stops': '{{done}} de {{count}} paradas',

@@ -33,10 +33,10 @@ export function RouteStops({ stops }: { stops: SheetStop[] }) {
         <TwoLines main={wasteName} detail={hazardous ? `${t('Hazardous')} · ${generatorName}` : generatorName} />
       ),
     },
-    { heading: t('Quantity'), width: 130, cell: (stop) => <TwoLines {...stopQuantity(stop, t, format)} /> },
+    { heading: t('Quantity'), width: 115, cell: (stop) => <TwoLines {...stopQuantity(stop, t, format)} /> },
     {
       heading: t('Manifest'),
-      width: 160,
+      width: 185,
       cell: ({ manifestId, manifestNumber, manifestFields }) =>
         manifestId ? (
           <MuiLink component={Link} to={`/manifests/${manifestId}`}>
