@@ -257,3 +257,16 @@ test("the site is called and found with the phone's own apps", async () => {
   const place = Platform.OS === 'ios' ? 'maps://?daddr=53.8055,-1.579' : 'geo:53.8055,-1.579?q=53.8055,-1.579';
   expect(Linking.openURL.mock.calls).toEqual([['tel:+441134960000'], [place]]);
 });
+
+test('Today and the carriage copy name the facility that was signed for, after the office has changed it', async () => {
+  const company = await server.createCompany();
+  const { route, stop } = await company.carry('planned');
+  const tip = await company.admin.post('/facilities', { name: 'Tip', licenseNo: 'L2', address: 'A', lat: 53, lng: -1 });
+  await company.admin.patch(`/routes/${route.id}`, { version: route.version, facilityId: tip.id });
+  await company.collect(stop, { routeVersion: route.version });
+  await openApp(server, company.driver);
+  await screen.findByText(/signed for on YK70 WST to Cross Green Recovery, and must go there/);
+  await press('Carriage copy');
+  await screen.findByText('Cross Green Recovery');
+  expect(screen.queryAllByText('Tip').length).toBe(0);
+});

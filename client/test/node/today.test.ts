@@ -1,5 +1,7 @@
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startStandIn } from '../../../server/test/support/standIn';
+import { destinationsOf, stopsSignedForOthers } from '../../src/services/today/assignment';
+import { papersOf } from '../../src/services/today/papers';
 import { loadOf, nextStep, stopsToSign } from '../../src/services/today/progress';
 import { selectHistory } from '../../src/services/today/selectors';
 import { driverWithRoute, newDriver } from './support/phone';
@@ -154,4 +156,34 @@ test('a load can still be delivered when the server completed the route before i
   standIn.fault = () => undefined;
   await phone.sync();
   expect(nextStep(phone.route(route.id), phone.rules())).toBe('depart');
+});
+
+test('waste keeps the vehicle and facility that it was signed for, sent or not, when the office changes them', async () => {
+  const { phone, route, stops } = await driverWithRoute(standIn, 2);
+  const van = await company.admin.post('/vehicles', { plate: 'VAN 2', capacityKg: 1000 });
+  const tip = await company.admin.post('/facilities', { name: 'Tip', licenseNo: 'L2', address: 'A', lat: 53, lng: -1 });
+  const destinations = () => destinationsOf(phone.route(route.id)).map(({ name }) => name);
+  function expectSignedForTheOld() {
+    expect(stopsSignedForOthers(phone.route(route.id))).toMatchObject([
+      { id: stops[0].id, collection: { signedFor: { vehicle: { plate: 'YK70 WST' } } } },
+    ]);
+    expect(destinations()).toEqual([company.facility.name, 'Tip']);
+    expect(papersOf(phone.route(route.id), phone.rules())).toHaveLength(2);
+  }
+  blockCommands();
+  await phone.collect(stops[0].id);
+  await company.admin.patch(`/routes/${route.id}`, { version: route.version, vehicleId: van.id, facilityId: tip.id });
+  await phone.app.refresh();
+  await phone.collect(stops[1].id);
+  await phone.start();
+  expectSignedForTheOld();
+
+  standIn.fault = () => undefined;
+  await phone.sync();
+  expect(phone.app.store.outbox.rows()).toEqual([]);
+  expectSignedForTheOld();
+
+  await company.receive(route, {}, [stops[0]]);
+  await phone.app.refresh();
+  expect([destinations(), stopsSignedForOthers(phone.route(route.id))]).toEqual([['Tip'], []]);
 });

@@ -68,6 +68,8 @@ const sheetStop = stop.extend({
       densityKgPerM3: z.string().nullable(),
       fields: c.storedFields,
       at: z.string(),
+      /** What it was recorded against, if the route has since been given another vehicle or facility. */
+      signedFor: z.object({ vehicle, facility }).optional(),
     })
     .nullable(),
   manifestId: z.string().nullable(),

@@ -1,12 +1,15 @@
 import type { FieldHolder, FieldOwner } from '@waste/core';
 import { useFormat, useSession } from '@waste/frontend';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Chip, Fact, IconLine, Notice, Row, Screen, Section, Tag, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { assignmentOf, assignmentsOf } from '../../services/today/assignment';
+import type { Assignment } from '../../services/today/cache';
 import type { WorkStop } from '../../services/today/overlay';
 import { papersOf, type Paper } from '../../services/today/papers';
-import { loadOf } from '../../services/today/progress';
+import { carriedStops, loadOf } from '../../services/today/progress';
 import { makeStyles } from '../../styles/theme';
 import { DeliveryTag } from './parts/DeliveryTag';
 import { RouteGone } from './parts/RouteGone';
@@ -54,7 +57,9 @@ function Line({ stop }: { stop: WorkStop }) {
   );
 }
 
-function PaperCard({ paper: { kind, number, stops, signatures } }: { paper: Paper }) {
+/** `assignment` is given where the papers on the truck do not all share one. */
+function PaperCard({ paper, assignment }: { paper: Paper; assignment?: Assignment }) {
+  const { kind, number, stops, signatures } = paper;
   const { t } = useTranslation();
   const { generator } = stops[0];
   return (
@@ -65,6 +70,12 @@ function PaperCard({ paper: { kind, number, stops, signatures } }: { paper: Pape
       </Row>
       <Text variant="heading">{generator.legalName}</Text>
       <RegulatedFacts owner="generator" record={generator} />
+      {assignment && (
+        <>
+          <Fact label={t('Vehicle')} value={assignment.vehicle.plate} />
+          <Fact label={t('Facility')} value={assignment.facility.name} />
+        </>
+      )}
       {stops.map((stop) => (
         <Line key={stop.id} stop={stop} />
       ))}
@@ -88,28 +99,41 @@ export function CarriageScreen({ route: { params } }: ScreenProps<'Carriage'>) {
   const { rules, organization } = useDay();
   const route = useWorkRoute(params.routeId);
   if (!route) return <RouteGone title={t('Carriage copy')} />;
+  const { vehicles, facilities } = assignmentsOf(route, carriedStops(route));
+  const plates = vehicles.map(({ plate }) => plate).join(', ');
+  const isMixed = vehicles.length > 1 || facilities.length > 1;
 
   return (
-    <Screen title={t('Carriage copy')} subtitle={`${route.plate} · ${format.date(route.date)}`}>
+    <Screen title={t('Carriage copy')} subtitle={`${plates} · ${format.date(route.date)}`}>
       <Section title={t('Carried by')}>
         <Card>
           <Text variant="strong">{organization.name}</Text>
           <RegulatedFacts owner="organization" record={organization} />
           <Fact label={t('Driver')} value={me.name} />
-          <Fact label={t('Vehicle')} value={route.plate} />
-          <RegulatedFacts owner="vehicle" record={route.vehicle} />
+          {vehicles.map((vehicle) => (
+            <Fragment key={vehicle.id}>
+              <Fact label={t('Vehicle')} value={vehicle.plate} />
+              <RegulatedFacts owner="vehicle" record={vehicle} />
+            </Fragment>
+          ))}
         </Card>
       </Section>
       <Section title={t('Going to')}>
-        <Card>
-          <Text variant="strong">{route.facility.name}</Text>
-          {!!route.facility.address && <IconLine icon="map-pin">{route.facility.address}</IconLine>}
-          <RegulatedFacts owner="facility" record={route.facility} />
-        </Card>
+        {facilities.map((facility) => (
+          <Card key={facility.id}>
+            <Text variant="strong">{facility.name}</Text>
+            {!!facility.address && <IconLine icon="map-pin">{facility.address}</IconLine>}
+            <RegulatedFacts owner="facility" record={facility} />
+          </Card>
+        ))}
       </Section>
       <Section title={t('On the truck: {{total}}', { total: format.total(loadOf(route).total) })}>
         {papersOf(route, rules).map((paper) => (
-          <PaperCard key={paper.key} paper={paper} />
+          <PaperCard
+            key={paper.key}
+            paper={paper}
+            assignment={isMixed ? assignmentOf(route, paper.stops[0]) : undefined}
+          />
         ))}
       </Section>
     </Screen>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Empty, Screen, Text } from '../../components';
 import { MapView } from '../../components/MapView';
 import { useAppNavigation } from '../../navigation/types';
+import { destinationsOf, nextDestination } from '../../services/today/assignment';
 import type { WorkRoute } from '../../services/today/overlay';
 import { currentRoute, pendingStops } from '../../services/today/progress';
 import { openDirections } from './parts/links';
@@ -13,9 +14,9 @@ import { useDay } from './parts/useDay';
 import { usePosition } from './parts/usePosition';
 import { distanceWords, wasteOf } from './parts/words';
 
-function pinsOf({ stops, facility }: WorkRoute): MapPin[] {
+function pinsOf(route: WorkRoute): MapPin[] {
   return [
-    ...stops.map((stop, i) => ({
+    ...route.stops.map((stop, i) => ({
       id: stop.id,
       lat: stop.lat,
       lng: stop.lng,
@@ -24,21 +25,21 @@ function pinsOf({ stops, facility }: WorkRoute): MapPin[] {
       subtitle: [stop.address, wasteOf(stop)].filter(Boolean).join(' · '),
       tone: stop.status === 'collected' ? ('done' as const) : STATUS_TONES[stop.status],
     })),
-    {
+    ...destinationsOf(route).map((facility) => ({
       id: facility.id,
       lat: facility.lat,
       lng: facility.lng,
       title: facility.name,
       subtitle: facility.address,
-      kind: 'facility',
-    },
+      kind: 'facility' as const,
+    })),
   ];
 }
 
 function NextPlace({ route, position }: { route: WorkRoute; position?: Point | null }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const place = pendingStops(route)[0]?.site ?? route.facility;
+  const place = pendingStops(route)[0]?.site ?? nextDestination(route);
   const away = position && distanceWords(Math.round(distanceM(position, place)), format);
   return (
     <>
@@ -69,10 +70,10 @@ export function MapScreen() {
   }
 
   const pins = pinsOf(route);
-  const open = (id: string) =>
-    id === route.facility.id
-      ? openDirections(route.facility)
-      : navigation.navigate('Stop', { routeId: route.id, stopId: id });
+  const open = (id: string) => {
+    const facility = destinationsOf(route).find((destination) => destination.id === id);
+    return facility ? openDirections(facility) : navigation.navigate('Stop', { routeId: route.id, stopId: id });
+  };
   return (
     <Screen
       title={t('Map')}

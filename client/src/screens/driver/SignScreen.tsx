@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Fact, FailureNotice, Screen, Text, toast } from '../../components';
 import { SignaturePad } from '../../components/SignaturePad';
 import type { ScreenProps } from '../../navigation/types';
+import { assignmentsOf } from '../../services/today/assignment';
 import { signCommand } from '../../services/today/commands';
 import { stopsToSign } from '../../services/today/progress';
 import { useOffline } from '../../store/offlineHooks';
@@ -30,6 +31,7 @@ export function SignScreen({ route: { params }, navigation }: ScreenProps<'SignL
   const title = t('Sign as transporter');
   if (!route || stops.length === 0) return <RouteGone title={title} />;
 
+  const { vehicles, facilities } = assignmentsOf(route, stops);
   const isSigned = readSignature(svgPath) !== null;
   const confirm = async () => {
     const command = signCommand(route, stops, { ...stamp(), signerName: me.name, svgPath });
@@ -55,8 +57,8 @@ export function SignScreen({ route: { params }, navigation }: ScreenProps<'SignL
     <Screen title={title} scrollEnabled={!isDrawing} footer={footer}>
       <Card>
         <Fact label={t('Driver')} value={me.name} />
-        <Fact label={t('Vehicle')} value={route.plate} />
-        <Fact label={t('Facility')} value={route.facilityName} />
+        <Fact label={t('Vehicle')} value={vehicles.map(({ plate }) => plate).join(', ')} />
+        <Fact label={t('Facility')} value={facilities.map(({ name }) => name).join(', ')} />
       </Card>
       <OfficeGaps route={route} stops={stops} />
       <SignaturePad

@@ -5,10 +5,14 @@ export interface CachedStop extends SheetStop {
   keptFromVersion?: number;
 }
 
+export type Assignment = Pick<RouteSheet, 'vehicle' | 'facility'>;
+
 export interface CachedRoute extends Omit<RouteSheet, 'stops'> {
   stops: CachedStop[];
   /** The server no longer lists this route for the driver, but the phone holds work on it. */
   withdrawn?: boolean;
+  /** The vehicles and facilities that it had before, oldest first. An unsent collection may name one of them. */
+  earlier?: (Assignment & { lastVersion: number })[];
 }
 
 /** The cache is stored in small rows, since Android cannot read a large one. */
@@ -61,6 +65,11 @@ function keepStops(old: CachedRoute, keep: (stop: CachedStop) => boolean): Cache
   return old.stops.filter(keep).map((stop) => ({ keptFromVersion: old.version, ...stop }));
 }
 
+function earlierAssignments({ earlier, vehicle, facility, version }: CachedRoute, fresh: RouteSheet) {
+  if (vehicle.id === fresh.vehicleId && facility.id === fresh.facilityId) return earlier;
+  return [...(earlier ?? []), { vehicle, facility, lastVersion: version }];
+}
+
 /** The server's routes, plus whatever the office took away that the driver has already worked on. */
 export function mergeToday(cached: CachedRoute[], fresh: Today, held: HeldWork): CachedRoute[] {
   const listed = fresh.routes.map((route): CachedRoute => {
@@ -68,7 +77,8 @@ export function mergeToday(cached: CachedRoute[], fresh: Today, held: HeldWork):
     if (!old) return route;
     const planned = new Set(route.stops.map((stop) => stop.id));
     const kept = keepStops(old, (stop) => held.stopIds.has(stop.id) && !planned.has(stop.id));
-    return { ...route, stops: [...kept, ...route.stops] };
+    const earlier = earlierAssignments(old, route);
+    return { ...route, ...(earlier && { earlier }), stops: [...kept, ...route.stops] };
   });
   const withdrawn = cached
     .filter((old) => held.routeIds.has(old.id) && !listed.some(({ id }) => id === old.id))

@@ -37,11 +37,12 @@ const signatureIn = weakMapMemoize(
   },
 );
 
-function withItem(stop: CachedStop, item: OutboxItem): CachedStop {
+function withItem(stop: CachedStop, item: OutboxItem, earlier: CachedRoute['earlier']): CachedStop {
   if (isKind(item, 'collectStop') && !stop.collection) {
-    const { qty, unit, fields = {} } = item.payload;
+    const { qty, unit, fields = {}, routeVersion = Infinity } = item.payload;
     const { densityKgPerM3 } = stop.wasteType;
-    const collection = { qty: String(qty), unit, fields, densityKgPerM3, at: timeOf(item) };
+    const signedFor = earlier?.find(({ lastVersion }) => routeVersion <= lastVersion);
+    const collection = { qty: String(qty), unit, fields, densityKgPerM3, at: timeOf(item), signedFor };
     return { ...stop, status: 'collected', collection, generatorSignatureId: item.id };
   }
   if (isKind(item, 'skipStop') && stop.status === 'pending')
@@ -61,18 +62,20 @@ function itemsByStop(items: OutboxItem[]): Map<string, OutboxItem[]> {
 }
 
 /** Remembered, so that a save works out one stop again and not the whole day. */
-const overlayStop = weakMapMemoize((cached: CachedStop, departed: boolean, ...own: OutboxItem[]): WorkStop => {
-  const stop = own.reduce(withItem, cached);
-  const facts = { planned: stop.status === 'pending', collected: stop.status === 'collected', departed };
-  const unchanged = hasArrived(stop.batchStatus) || (own.length === 0 && !facts.collected);
-  return {
-    ...stop,
-    batchStatus: unchanged
-      ? stop.batchStatus
-      : batchStatus({ ...facts, cancelled: false, qtyReceived: null, qtyRejected: null, treated: false }),
-    delivery: deliveryOf(own),
-  };
-});
+const overlayStop = weakMapMemoize(
+  (cached: CachedStop, departed: boolean, earlier: CachedRoute['earlier'], ...own: OutboxItem[]): WorkStop => {
+    const stop = own.reduce((sofar, item) => withItem(sofar, item, earlier), cached);
+    const facts = { planned: stop.status === 'pending', collected: stop.status === 'collected', departed };
+    const unchanged = hasArrived(stop.batchStatus) || (own.length === 0 && !facts.collected);
+    return {
+      ...stop,
+      batchStatus: unchanged
+        ? stop.batchStatus
+        : batchStatus({ ...facts, cancelled: false, qtyReceived: null, qtyRejected: null, treated: false }),
+      delivery: deliveryOf(own),
+    };
+  },
+);
 
 /** An item that the cached route already includes changes nothing, so it is safe to apply twice. */
 export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRoute {
@@ -83,7 +86,7 @@ export function overlayRoute(route: CachedRoute, outbox: OutboxItem[]): WorkRout
   const departedAt = route.departedAt ?? (departure ? timeOf(departure) : null);
   const byStop = itemsByStop(items);
   const stops = route.stops
-    .map((stop) => overlayStop(stop, departedAt !== null, ...(byStop.get(stop.id) ?? [])))
+    .map((stop) => overlayStop(stop, departedAt !== null, route.earlier, ...(byStop.get(stop.id) ?? [])))
     // The server reopens stops that were added after the truck had left.
     .filter((stop) => !departure || stop.status !== 'pending');
   const having = (status: WorkStop['status']) => stops.filter((stop) => stop.status === status);

@@ -9,6 +9,7 @@ import {
   type Profile,
   type Subject,
 } from '@waste/core';
+import { assignmentOf } from './assignment';
 import type { ShownSignature, WorkRoute, WorkStop } from './overlay';
 import { carriedStops } from './progress';
 
@@ -25,7 +26,8 @@ export interface Paper {
 export function papersOf(route: WorkRoute, rules: Profile): Paper[] {
   const groups = new Map<string, Paper['stops']>();
   for (const stop of carriedStops(route)) {
-    const key = stop.manifestNumber ?? manifestGroup(rules, stop);
+    const { vehicle, facility } = assignmentOf(route, stop);
+    const key = stop.manifestNumber ?? [vehicle.id, facility.id, manifestGroup(rules, stop)].join();
     groups.set(key, [...(groups.get(key) ?? []), stop] as Paper['stops']);
   }
   return [...groups].map(([key, stops]) => {

@@ -149,6 +149,9 @@ export const driver: Record<string, string> = {
   "Only a driver's records can be imported": 'Só os registros de um motorista podem ser importados',
   'This file is from a user of another organisation or server':
     'Este arquivo é de um usuário de outra organização ou de outro servidor',
+  'The office has changed the vehicle or the facility': 'O escritório alterou o veículo ou o destinador',
+  'Waste from {{site}} was signed for on {{plate}} to {{facility}}, and must go there.':
+    'O resíduo de {{site}} foi assinado para o veículo {{plate}}, com destino a {{facility}}, e deve ir para lá.',
   'Start of route': 'Início da rota',
   Optional: 'Opcional',
   'Route {{number}}': 'Rota {{number}}',

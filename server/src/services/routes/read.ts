@@ -2,6 +2,7 @@ import { localDate, plusDays, type Route, type RouteSheet, type SheetStop, type 
 import type { Call, Caller, Reply } from '../../context';
 import type { Db } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
+import type { BatchRow } from '../../db/tables/records';
 import { found, notFound } from '../../errors';
 import { findOrganization } from '../../models/organizations';
 import { mapPage } from '../../models/paging';
@@ -11,6 +12,7 @@ import { findRow, findRows } from '../../models/rows';
 import { findInScope } from '../../models/scope';
 import { findSetupRecord, findSetupRecords } from '../../models/setup';
 import { stateOf } from '../batches/settle';
+import { loadHistory } from '../history';
 import { byId, distinct, entry, groupBy } from '../lists';
 import { toSignature } from '../signatures/record';
 
@@ -58,7 +60,25 @@ export async function readRoute(db: Db, caller: Caller, id: string): Promise<Rou
   };
 }
 
-async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetStop[]> {
+/** The vehicle and facility of each batch that was collected for others than its route has now, by batch id. */
+async function signedForOthers(db: Db, route: Route, batches: BatchRow[]) {
+  const carriages = batches.flatMap((batch) => {
+    const { collection, carriage } = stateOf(batch);
+    const differs = carriage && (carriage.vehicleId !== route.vehicleId || carriage.facilityId !== route.facilityId);
+    return collection && differs ? [{ ...carriage, batchId: batch.id }] : [];
+  });
+  if (carriages.length === 0) return undefined;
+  const history = await loadHistory(db, route.orgId, carriages);
+  return new Map(
+    carriages.map((carriage) => {
+      const { vehicle, facility } = history.parties(carriage, carriage.asOf);
+      return [carriage.batchId, { vehicle, facility }];
+    }),
+  );
+}
+
+async function sheetStops(db: Db, route: Route): Promise<SheetStop[]> {
+  const { orgId, stops } = route;
   const ids = <Key extends keyof Stop>(key: Key) => distinct(stops.map((stop) => stop[key]));
   const sites = await findSetupRecords(db, 'sites', orgId, ids('siteId'));
   const generators = await findSetupRecords(db, 'generators', orgId, ids('generatorId'));
@@ -72,6 +92,7 @@ async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetSt
   const lines = new Map(
     (await findRows(db, 'lines', { manifestId: [...manifests.keys()] })).map((line) => [line.batchId, line]),
   );
+  const signedFor = await signedForOthers(db, route, [...batches.values()]);
 
   return stops.map((stop) => {
     const { notes, windowStart, windowEnd } = entry(requests, stop.requestId);
@@ -100,6 +121,7 @@ async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetSt
             densityKgPerM3: collection.densityKgPerM3,
             fields: collection.fields,
             at: collection.at,
+            signedFor: signedFor?.get(stop.batchId),
           }
         : null,
       manifestId: manifest?.id ?? null,
@@ -113,7 +135,7 @@ async function sheetStops(db: Db, orgId: string, stops: Stop[]): Promise<SheetSt
 
 export async function routeSheet(db: Db, caller: Caller, id: string): Promise<RouteSheet> {
   const route = await readRoute(db, caller, id);
-  const stops = await sheetStops(db, caller.orgId, route.stops);
+  const stops = await sheetStops(db, route);
   const signatureIds = distinct(stops.flatMap((stop) => [stop.generatorSignatureId, stop.transporterSignatureId]));
   return {
     ...route,

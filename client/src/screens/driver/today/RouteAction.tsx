@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/types';
+import { nextDestination } from '../../../services/today/assignment';
 import { departCommand } from '../../../services/today/commands';
 import type { WorkRoute } from '../../../services/today/overlay';
 import { nextStep, pendingStops } from '../../../services/today/progress';
@@ -47,7 +48,7 @@ export function RouteAction({ route }: { route: WorkRoute }) {
       <Button
         icon="navigation"
         label={t('Directions to the facility')}
-        onPress={() => openDirections(route.facility)}
+        onPress={() => openDirections(nextDestination(route))}
       />
     );
   return (

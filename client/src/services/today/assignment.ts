@@ -1,0 +1,33 @@
+import { hasArrived, type Facility, type Vehicle } from '@waste/core';
+import type { Assignment } from './cache';
+import type { WorkRoute, WorkStop } from './overlay';
+import { carriedStops } from './progress';
+
+// A collection keeps the vehicle and facility that the phone showed, whatever the office has given its route since.
+
+export const assignmentOf = (route: WorkRoute, stop: WorkStop): Assignment => stop.collection?.signedFor ?? route;
+
+const once = <Item extends { id: string }>(items: Item[]) => [
+  ...new Map(items.map((item) => [item.id, item])).values(),
+];
+
+export function assignmentsOf(route: WorkRoute, stops: WorkStop[]): { vehicles: Vehicle[]; facilities: Facility[] } {
+  const all = stops.length > 0 ? stops.map((stop) => assignmentOf(route, stop)) : [route];
+  return { vehicles: once(all.map(({ vehicle }) => vehicle)), facilities: once(all.map(({ facility }) => facility)) };
+}
+
+const isUndelivered = (stop: WorkStop) => stop.status !== 'skipped' && !hasArrived(stop.batchStatus);
+
+/** The facilities that the truck has still to deliver to. Only the one that waste was signed for can receive it. */
+export const destinationsOf = (route: WorkRoute): Facility[] =>
+  assignmentsOf(route, route.stops.filter(isUndelivered)).facilities;
+
+export const nextDestination = (route: WorkRoute): Facility => destinationsOf(route)[0] ?? route.facility;
+
+/** Waste on the truck that was signed for another vehicle or facility than the route has now. */
+export function stopsSignedForOthers(route: WorkRoute): WorkStop[] {
+  return carriedStops(route).filter((stop) => {
+    const { vehicle, facility } = assignmentOf(route, stop);
+    return isUndelivered(stop) && (vehicle.id !== route.vehicleId || facility.id !== route.facilityId);
+  });
+}
