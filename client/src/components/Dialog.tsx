@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { RevealContext } from '../hooks/useRevealErrors';
+import { modalAnimation } from '../styles/motion';
 import { GUTTER, makeStyles } from '../styles/theme';
 import { Text } from './Text';
 
@@ -24,7 +25,7 @@ export function Dialog({ title, message, onClose, scrollEnabled, children }: Pro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={modalAnimation('fade')}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}

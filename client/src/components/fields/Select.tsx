@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { modalAnimation } from '../../styles/motion';
 import { makeStyles, PRESSED, RADIUS, TOUCH, useColors } from '../../styles/theme';
 import { FieldFrame, useBinding, useFieldStyles, type Bound, type FrameProps } from './FieldFrame';
 import { Arrow, CloseMark, NoOptions, OptionRow, SelectContext, type SelectOption } from './SelectParts';
@@ -95,7 +96,7 @@ export function Select({
           arrowIconContainerStyle={styles.arrow}
           modalTitle={frame.label}
           modalTitleStyle={styles.title}
-          modalAnimationType={Platform.OS === 'web' ? 'none' : 'slide'}
+          modalAnimationType={modalAnimation('slide')}
           modalProps={{ 'aria-label': frame.label, supportedOrientations: ['portrait', 'landscape'] }}
           // The picker's own safe area covers only iOS.
           modalContentContainerStyle={[

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AuthImage, IconButton, Row, Text } from '../../components';
+import { modalAnimation } from '../../styles/motion';
 import { GUTTER, makeStyles, PRESSED, RADIUS } from '../../styles/theme';
 
 // A photo is seen on black in both schemes.
@@ -37,7 +38,7 @@ export function EventPhotos({ photos }: { photos: Photo[] }) {
       ))}
       {photo && (
         <Modal
-          animationType="fade"
+          animationType={modalAnimation('fade')}
           aria-label={nameOf(shown)}
           supportedOrientations={['portrait', 'landscape']}
           onRequestClose={close}

@@ -5,6 +5,7 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Loaded, Screen, Text, toast, useDiscardGuard } from '../../components';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { modalAnimation } from '../../styles/motion';
 import { GUTTER, makeStyles } from '../../styles/theme';
 import { DAYS_SHOWN, RequestPicker } from './RequestPicker';
 import { RouteForm } from './RouteForm';
@@ -16,7 +17,7 @@ function AddStops({ planner, onClose }: { planner: Planner; onClose: () => void 
   const calendar = useCalendar(planner.open.items, DAYS_SHOWN);
   return (
     <Modal
-      animationType="slide"
+      animationType={modalAnimation('slide')}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('Add stops')}
