@@ -1,3 +1,4 @@
+import { SESSION_HEADER } from '@waste/core';
 import type { RequestHandler } from 'express';
 import type { Context } from '../context';
 import { identify } from '../services/accounts/sessions';
@@ -6,7 +7,7 @@ import { identify } from '../services/accounts/sessions';
 export function authenticate(context: Context): RequestHandler {
   return async (req, res, next) => {
     const token = /^Bearer (.+)$/i.exec(req.headers.authorization ?? '')?.[1];
-    Object.assign(res.locals, await identify(context, token));
+    Object.assign(res.locals, await identify(context, token, req.get(SESSION_HEADER) ? 'website' : 'phone'));
     next();
   };
 }

@@ -85,6 +85,19 @@ test('a request is edited and deleted only while it waits; one that had a stop i
   expect((await co.admin.send('GET', `/batches/${unplanned.batchId}`)).status).toBe(404);
 });
 
+test("a driver's visit to the website is no contact from their phone", async () => {
+  const co = await createCompany(server);
+  const { route } = await co.carry('planned');
+  const seen = async () => (await co.admin.get(`/routes/${route.id}`)).driverLastSeenAt;
+  const before = await seen();
+  server.passTime(120_000);
+  const headers = { authorization: `Bearer ${co.driver.token}`, 'x-session': 'cookie' };
+  expect((await fetch(`${server.url}/api/routes`, { headers })).status).toBe(200);
+  expect(await seen()).toBe(before);
+  await co.driver.get('/today');
+  expect(await seen()).not.toBe(before);
+});
+
 test('Today holds unfinished routes up to seven days ahead', async () => {
   const co = await createCompany(server);
   const day = (ahead) => new Date(Date.parse(co.today()) + ahead * 86_400_000).toISOString().slice(0, 10);

@@ -66,13 +66,21 @@ export interface Identity {
 const SEEN_EVERY_MS = 60_000;
 
 /** Reads the user afresh, so that a deactivation or a change of role holds from the next request. */
-export async function identify(context: Context, accessToken: string | undefined): Promise<Identity> {
+export async function identify(
+  context: Context,
+  accessToken: string | undefined,
+  from: 'website' | 'phone',
+): Promise<Identity> {
   const claims = readToken(context, 'access', accessToken);
   const user = claims && (await findSessionUser(context.db, claims.sid));
   if (!user) throw unauthorized();
   const { lastSeenAt, ...caller } = user;
   const now = context.clock();
-  if (caller.role === 'driver' && (!lastSeenAt || now.getTime() - Date.parse(lastSeenAt) >= SEEN_EVERY_MS)) {
+  if (
+    caller.role === 'driver' &&
+    from === 'phone' &&
+    (!lastSeenAt || now.getTime() - Date.parse(lastSeenAt) >= SEEN_EVERY_MS)
+  ) {
     // A driver can still read their route when the disk is full.
     await updateAccount(context.db, caller.id, { lastSeenAt: now.toISOString() }).catch((error: unknown) =>
       context.log.warn({ err: error }, "A driver's last contact was not stored"),
