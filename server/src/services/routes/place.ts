@@ -70,6 +70,8 @@ export async function placeStops(
     scheduled.map((stop) => ({
       batch: entry(batches, stop.batchId),
       type: 'scheduled',
+      lat: stop.lat,
+      lng: stop.lng,
       details: { date: route.date },
       carriage: carriageOf(stop, { ...route, asOf: tx.seq }),
     })),
