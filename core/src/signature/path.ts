@@ -40,7 +40,10 @@ export function readSignature(svgPath: string): SignatureShape | null {
   const onPad = Object.values(box).every((edge) => Math.abs(edge) <= MAX_COORDINATE);
   if (!onPad || !(reach >= MIN_STROKE)) return null;
   return {
-    path: parsed.round(2).toString(),
+    // Only drawing needs this, and it costs as much as the check.
+    get path() {
+      return parsed.round(2).toString();
+    },
     x: box.left,
     y: box.top,
     width: Math.max(box.right - box.left, 1),

@@ -9,7 +9,7 @@ interface Job {
 }
 
 /** Keeps short the wait of whoever comes next, readers on SQLite among them. */
-const MOST_IN_A_GROUP = 16;
+const MOST_IN_A_GROUP = 32;
 const [SAVE, UNDO, RELEASE] = ['savepoint job', 'rollback to savepoint job', 'release savepoint job'].map((text) =>
   CompiledQuery.raw(text),
 ) as [CompiledQuery, CompiledQuery, CompiledQuery];

@@ -37,17 +37,27 @@ export async function runPrepared<Result>(
   return (await db.executeQuery<Result>({ ...query, parameters })).rows;
 }
 
+/** A flag is written into the SQL. Bound, it would make SQLite plan afresh at each run wherever it selects a partial index. */
+const isFlag = (value: unknown) => value === 0 || value === 1;
+
 function conditions(match: object) {
   const entries = Object.entries(match) as [string, unknown][];
+  const parameters: unknown[] = [];
+  let shape = '';
+  for (const [column, value] of entries) {
+    if (isFlag(value)) shape += `${column}=${value},`;
+    else if (Array.isArray(value)) shape += `${column}*${parameters.push(...value)},`;
+    else shape += `${column}*${parameters.push(value)},`;
+  }
+  const test = ([column, value]: [string, unknown]) =>
+    isFlag(value)
+      ? sql`${sql.ref(column)} = ${sql.lit(value)}`
+      : sql`${sql.ref(column)} in (${sql.join([value].flat())})`;
   return {
     empty: entries.some(([, value]) => Array.isArray(value) && value.length === 0),
-    shape: entries.map(([column, value]) => (Array.isArray(value) ? `${column}*${value.length}` : column)).join(),
-    parameters: entries.flatMap(([, value]) => value),
-    where: () =>
-      sql<boolean>`${sql.join(
-        entries.map(([column, value]) => sql`${sql.ref(column)} in (${sql.join([value].flat())})`),
-        sql` and `,
-      )}`,
+    shape,
+    parameters,
+    where: () => sql<boolean>`${sql.join(entries.map(test), sql` and `)}`,
   };
 }
 

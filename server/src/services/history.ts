@@ -1,4 +1,5 @@
 import type { Carriage, Facility, Generator, Organization, Site, Vehicle, WasteType } from '@waste/core';
+import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/tables';
 import type { RevisionRow } from '../db/tables/setup';
 import { findRows } from '../models/rows';
@@ -24,6 +25,12 @@ export interface History {
   revisionsOf(id: string): RevisionRow[];
 }
 
+/** A revision never changes, and each collection reads six of them twice. Callers share these, and must not alter them. */
+const parsed = new LRUCache<string, object, string>({
+  max: 2000,
+  memoMethod: (_id, _old, { context }) => JSON.parse(context),
+});
+
 export async function loadHistory(
   db: Db,
   orgId: string,
@@ -38,14 +45,12 @@ export async function loadHistory(
     rows.sort((a, b) => a.seq - b.seq),
     (row) => row.recordId,
   );
-  const parsed = new Map<RevisionRow, unknown>();
   const revisionsOf = (id: string) => revisions.get(id) ?? [];
 
   function record<Kind>(id: string, asOf = Infinity): Kind {
     const revision = revisionsOf(id).findLast((row) => row.seq <= asOf) ?? revisionsOf(id)[0];
     if (!revision) throw new Error(`Record ${id} has no revision`);
-    if (!parsed.has(revision)) parsed.set(revision, JSON.parse(revision.record));
-    return parsed.get(revision) as Kind;
+    return parsed.memo(revision.id, { context: revision.record }) as Kind;
   }
 
   return {
