@@ -54,6 +54,15 @@ async function wantedLines(db: Db, orgId: string, { siteId, wasteTypeId, code }:
     .map((type) => ({ siteId, wasteTypeId: type.id }));
 }
 
+/** One look in an index, which saves reading all of a generator's manifests for a waste that it never had. */
+async function hasSentAny(db: Db, generatorId: string, lines: { wasteTypeId: string | undefined }[]): Promise<boolean> {
+  for (const { wasteTypeId } of lines) {
+    const batches = matching(db.selectFrom('batches').select('id'), 'batches', { generatorId, wasteTypeId });
+    if (await batches.limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
 async function fetchByDate<DB, TB extends keyof DB>(
   query: SelectQueryBuilder<DB, TB, ManifestRow>,
   [dateColumn, idColumn]: [string, string],
@@ -83,13 +92,15 @@ export async function pageOfManifests(db: Db, caller: Caller, search: ManifestQu
     search.attention === 'overdue'
       ? (search.status ?? underWay).filter((status) => underWay.includes(status))
       : search.status;
+  const generatorId = caller.role === 'generator' ? caller.generatorId : search.generatorId;
   const lines = await wantedLines(db, caller.orgId, search);
+  if (generatorId && lines && !(await hasSentAny(db, generatorId, lines))) return { items: [], nextCursor: null };
 
   const pages = byStatus(filtered(db, caller, search), 'manifests', caller.orgId, statuses).flatMap((query) => {
     const byManifest = (narrowed: typeof query) => fetchByDate(narrowed, ['manifests.date', 'manifests.id'], search);
     if (!lines) return byManifest(query);
     // One generator has fewer manifests than a waste type has lines.
-    if (!search.siteId && (search.generatorId || caller.role === 'generator')) {
+    if (!search.siteId && generatorId) {
       const ofTypes = db
         .selectFrom('lines')
         .select((line) => line.fn.countAll<number>().as('count'))

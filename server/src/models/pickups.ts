@@ -98,6 +98,8 @@ export async function pageOfBatches(
   { limit, cursor, status, manifestId, ...filters }: PageQuery & BatchFilters,
 ): Promise<Page<Batch>> {
   let query = matching(matching(batchesQuery(db), 'batches', scopeOf(caller)), 'batches', filters);
+  // A cancelled batch has no driver or facility, so looking through them all would find nothing.
+  const statuses = ['driver', 'disposal'].includes(caller.role) ? status?.filter((one) => one !== 'cancelled') : status;
   // Open rejections have an index of their own, by organisation.
   if (filters.rejectionOpen) query = query.where('batches.orgId', '=', caller.orgId);
   if (manifestId)
@@ -107,7 +109,7 @@ export async function pageOfBatches(
       db.selectFrom('lines').select('batchId').where('lines.manifestId', '=', manifestId),
     );
   return mapPage(
-    await fetchMergedPage(byStatus(query, 'batches', caller.orgId, status), 'batches.id', { limit, cursor }),
+    await fetchMergedPage(byStatus(query, 'batches', caller.orgId, statuses), 'batches.id', { limit, cursor }),
     toBatch,
   );
 }
