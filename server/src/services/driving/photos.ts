@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { LIMITS } from '@waste/core';
 import sharp from 'sharp';
 import { v7 as newId } from 'uuid';
@@ -30,10 +31,26 @@ async function toJpegs(file: Buffer | undefined): Promise<[full: Buffer, thumb: 
   }
 }
 
+/** Encoding fills a core. A depot's phones all reconnect at once, so most cores are kept for everyone else. */
+const lanes: Promise<unknown>[] = Array.from({ length: Math.ceil(availableParallelism() / 4) }, () =>
+  Promise.resolve(),
+);
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = Promise.resolve(lanes.shift()).then(work);
+  lanes.push(
+    result.then(
+      () => undefined,
+      () => undefined,
+    ),
+  );
+  return result;
+}
+
 export async function addPhoto(call: Call<'addPhoto'>): Reply<'addPhoto'> {
   const { db, files } = call.context;
   const event = found(await findRow(db, 'events', { id: call.id, actorId: call.caller.id, type: 'collected' }));
-  const [full, thumb] = await toJpegs(call.file);
+  const [full, thumb] = await inTurn(() => toJpegs(call.file));
   // The files are on disk before the row that names them commits.
   const [storagePath, thumbPath] = await Promise.all([files.put(full, 'jpg'), files.put(thumb, 'jpg')]);
 
